@@ -1,0 +1,16 @@
+"""Sample data, dated relative to today. Every name and address is invented."""
+
+from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
+from dev.seed.context import SeedContext
+from dev.seed.transactions import seed_transactions
+
+
+def add_sample_data(context: SeedContext) -> None:
+    """Seed each domain, in the order of the import rules."""
+    seed_transactions(context)
+
+
+def seed_development_data() -> None:
+    add_sample_data(create_brokerage("Northlake Realty", PRIMARY_DOMAIN))
+    add_sample_data(create_brokerage("Riverbend Homes", "riverbend.example"))
+    create_brokerage("Prairie Key Realty", "prairiekey.example", subscription_active=False)

@@ -1,0 +1,21 @@
+"""The outside services that an entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from dormer.core.outbound_http import OutboundHttpClient
+from dormer.integrations.mail import MailSender
+from dormer.integrations.storage import Storage
+
+
+@dataclass(frozen=True, kw_only=True)
+class Integrations:
+    storage: Storage
+    mail_sender: MailSender
+    http_client: OutboundHttpClient
+
+
+def get_integrations() -> Integrations:
+    return cast(Integrations, current_app.extensions["integrations"])

@@ -1,0 +1,32 @@
+"""Builds the production integrations from settings."""
+
+from flask import Flask
+
+from dormer.app import create_app
+from dormer.core.outbound_http import OutboundHttpClient
+from dormer.core.settings import Settings
+from dormer.integrations.mail import SmtpMailSender
+from dormer.integrations.registry import Integrations
+from dormer.integrations.storage import DiskStorage, S3Storage, Storage
+
+
+def create_storage(settings: Settings) -> Storage:
+    if settings.s3_bucket and not settings.storage_directory:
+        return S3Storage(settings.s3_bucket, settings.s3_endpoint_url)
+    if settings.storage_directory and not settings.s3_bucket:
+        return DiskStorage(settings.storage_directory)
+    raise ValueError("set exactly one of STORAGE_DIRECTORY and S3_BUCKET")
+
+
+def create_integrations(settings: Settings) -> Integrations:
+    http_client = OutboundHttpClient(settings.outbound_allowed_hosts)
+    return Integrations(
+        storage=create_storage(settings),
+        mail_sender=SmtpMailSender(settings),
+        http_client=http_client,
+    )
+
+
+def create_production_app() -> Flask:
+    settings = Settings()
+    return create_app(settings, create_integrations(settings))

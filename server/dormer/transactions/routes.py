@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from dormer.core.api import ApiBlueprint
+from dormer.core.pagination import Page
+from dormer.transactions import service
+from dormer.transactions.access import get_visible_transaction
+from dormer.transactions.models import Transaction
+from dormer.transactions.schemas import TransactionInput, TransactionQuery, TransactionSchema
+from dormer.users.access import get_current_user
+
+blueprint = ApiBlueprint("transactions", __name__)
+
+
+@blueprint.get("/transactions")
+@blueprint.query(TransactionQuery)
+@blueprint.returns_page(TransactionSchema)
+def list_transactions(query: TransactionQuery) -> Page[Transaction]:
+    return service.list_transactions(get_current_user(), query)
+
+
+@blueprint.post("/transactions")
+@blueprint.body(TransactionInput)
+@blueprint.returns(TransactionSchema, 201)
+def create_transaction(transaction_input: TransactionInput) -> Transaction:
+    return service.create_transaction(get_current_user(), transaction_input)
+
+
+@blueprint.get("/transactions/<uuid:transaction_id>")
+@blueprint.returns(TransactionSchema)
+def get_transaction(transaction_id: UUID) -> Transaction:
+    return get_visible_transaction(get_current_user(), transaction_id)

@@ -1,0 +1,22 @@
+from dataclasses import replace
+
+from dormer.integrations.mail import MailDeliveryError
+from dormer.production import create_integrations
+
+
+class RecordingMailSender:
+    def __init__(self):
+        self.sent_emails = []
+        self.is_available = True
+
+    def send_email(self, email):
+        if not self.is_available:
+            raise MailDeliveryError("is_available=False")
+        self.sent_emails.append(email)
+
+
+def create_test_integrations(settings):
+    return replace(
+        create_integrations(settings),
+        mail_sender=RecordingMailSender(),
+    )

@@ -1,0 +1,287 @@
+/**
+ * Generated from server/openapi.json by `npm run generate`. Do not edit.
+ */
+export type ErrorFields = {[key: string]: string};
+
+export interface Error {
+  code: string;
+  message: string;
+  fields?: ErrorFields;
+}
+
+export interface PaginationMetadata {
+  /** Total number of items. */
+  total?: number;
+  /** Total number of pages. */
+  total_pages?: number;
+  /** First available page number. */
+  first_page?: number;
+  /** Last available page number. */
+  last_page?: number;
+  /** Current page number. */
+  page?: number;
+  /** Previous page number. */
+  previous_page?: number;
+  /** Next page number. */
+  next_page?: number;
+}
+
+export interface LookupInput {
+  /** @maxLength 254 */
+  email: string;
+}
+
+export type LookupMode = typeof LookupMode[keyof typeof LookupMode];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const LookupMode = {
+  password: 'password',
+  sso: 'sso',
+} as const;
+
+export interface Lookup {
+  mode: LookupMode;
+  brokerageName: string;
+}
+
+export interface LoginInput {
+  /** @maxLength 254 */
+  email: string;
+  /**
+   * @minLength 1
+   * @maxLength 4096
+   */
+  password: string;
+}
+
+export interface MfaChallenge {
+  challengeId: string;
+}
+
+export interface MfaInput {
+  challengeId: string;
+  /** @maxLength 500 */
+  code: string;
+  /**
+   * @maxLength 500
+   * @nullable
+   */
+  deviceName?: string | null;
+}
+
+export interface TokenPair {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface RefreshInput {
+  /**
+   * @minLength 1
+   * @maxLength 4096
+   */
+  refreshToken: string;
+}
+
+export interface Health {
+  databaseReachable: boolean;
+}
+
+export type TransactionSide = typeof TransactionSide[keyof typeof TransactionSide];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const TransactionSide = {
+  buyer: 'buyer',
+  seller: 'seller',
+} as const;
+
+export type TransactionStatus = typeof TransactionStatus[keyof typeof TransactionStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const TransactionStatus = {
+  listing: 'listing',
+  under_contract: 'under_contract',
+  closed: 'closed',
+  cancelled: 'cancelled',
+} as const;
+
+export interface Transaction {
+  id: string;
+  ownerId: string;
+  address: string;
+  /** @nullable */
+  city: string | null;
+  stateCode: string;
+  /** @nullable */
+  postalCode: string | null;
+  timezone: string;
+  /** @nullable */
+  mlsNumber: string | null;
+  side: TransactionSide;
+  status: TransactionStatus;
+  priceCents: number;
+  /** @nullable */
+  acceptedOn: string | null;
+  /** @nullable */
+  closeDate: string | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface TransactionPage {
+  items: Transaction[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export type TransactionInputSide = typeof TransactionInputSide[keyof typeof TransactionInputSide];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const TransactionInputSide = {
+  buyer: 'buyer',
+  seller: 'seller',
+} as const;
+
+export interface TransactionInput {
+  /** @nullable */
+  id?: string | null;
+  /** @maxLength 200 */
+  address: string;
+  /**
+   * @maxLength 200
+   * @nullable
+   */
+  city?: string | null;
+  /**
+   * @maxLength 500
+   * @nullable
+   */
+  stateCode?: string | null;
+  /**
+   * @maxLength 200
+   * @nullable
+   */
+  postalCode?: string | null;
+  /**
+   * @maxLength 200
+   * @nullable
+   */
+  mlsNumber?: string | null;
+  side: TransactionInputSide;
+  /**
+   * @minimum 0
+   * @maximum 100000000000
+   */
+  priceCents: number;
+}
+
+export interface Features {
+  commissions: boolean;
+  vendors: boolean;
+  emergencyContacts: boolean;
+  resources: boolean;
+}
+
+export interface Brokerage {
+  id: string;
+  name: string;
+  features: Features;
+}
+
+export interface Office {
+  id: string;
+  name: string;
+  timezone: string;
+  stateCode: string;
+  /** @nullable */
+  postalAddress: string | null;
+  /** @nullable */
+  phone: string | null;
+  showingFeeCents: number;
+}
+
+export type CurrentUserRole = typeof CurrentUserRole[keyof typeof CurrentUserRole];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CurrentUserRole = {
+  agent: 'agent',
+  staff: 'staff',
+  admin: 'admin',
+} as const;
+
+export interface CurrentUser {
+  id: string;
+  name: string;
+  email: string;
+  role: CurrentUserRole;
+  /** @nullable */
+  phone: string | null;
+  specialties: string[];
+  /** @nullable */
+  licenseNumber: string | null;
+  /** @nullable */
+  emergencyContactName: string | null;
+  /** @nullable */
+  emergencyContactPhone: string | null;
+  /** @nullable */
+  mlsMemberId: string | null;
+  brokerage: Brokerage;
+  office: Office;
+}
+
+export interface OfficePage {
+  items: Office[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+/**
+ * Unprocessable Entity
+ */
+export type UnprocessableEntityResponse = Error;
+
+/**
+ * Default error response
+ */
+export type DefaultErrorResponse = Error;
+
+export type ListTransactionsParams = {
+/**
+ * @maxLength 500
+ * @nullable
+ */
+cursor?: string | null;
+/**
+ * @nullable
+ */
+status?: ListTransactionsStatus;
+/**
+ * @maxLength 500
+ */
+search?: string;
+};
+
+export type ListTransactionsStatus = typeof ListTransactionsStatus[keyof typeof ListTransactionsStatus] | null;
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ListTransactionsStatus = {
+  listing: 'listing',
+  under_contract: 'under_contract',
+  closed: 'closed',
+  cancelled: 'cancelled',
+} as const;
+
+export type ListOfficesParams = {
+/**
+ * @maxLength 500
+ * @nullable
+ */
+cursor?: string | null;
+};
+

@@ -1,0 +1,170 @@
+/**
+ * Generated from server/openapi.json by `npm run generate`. Do not edit.
+ */
+import type {
+  CurrentUser,
+  Health,
+  ListOfficesParams,
+  ListTransactionsParams,
+  LoginInput,
+  Lookup,
+  LookupInput,
+  MfaChallenge,
+  MfaInput,
+  OfficePage,
+  RefreshInput,
+  TokenPair,
+  Transaction,
+  TransactionInput,
+  TransactionPage
+} from './api.schemas';
+
+import { sendRequest } from '../client';
+
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+
+  export const lookUpBrokerage = (
+    lookupInput: LookupInput,
+ options?: SecondParameter<typeof sendRequest<Lookup>>,) => {
+      return sendRequest<Lookup>(
+      {url: `/auth/lookup`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: lookupInput
+    },
+      options);
+    }
+  
+export const startPasswordSignIn = (
+    loginInput: LoginInput,
+ options?: SecondParameter<typeof sendRequest<MfaChallenge>>,) => {
+      return sendRequest<MfaChallenge>(
+      {url: `/auth/login`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: loginInput
+    },
+      options);
+    }
+  
+export const completePasswordSignIn = (
+    mfaInput: MfaInput,
+ options?: SecondParameter<typeof sendRequest<TokenPair>>,) => {
+      return sendRequest<TokenPair>(
+      {url: `/auth/mfa`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: mfaInput
+    },
+      options);
+    }
+  
+export const refreshTokens = (
+    refreshInput: RefreshInput,
+ options?: SecondParameter<typeof sendRequest<TokenPair>>,) => {
+      return sendRequest<TokenPair>(
+      {url: `/auth/refresh`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: refreshInput
+    },
+      options);
+    }
+  
+/**
+ * @summary Take the refresh token, so that signing out also works with an inactive subscription.
+ */
+export const endLoginSession = (
+    refreshInput: RefreshInput,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/auth/logout`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: refreshInput
+    },
+      options);
+    }
+  
+/**
+ * @summary Answer 200 while this process can reach the database.
+ */
+export const getHealth = (
+    
+ options?: SecondParameter<typeof sendRequest<Health>>,) => {
+      return sendRequest<Health>(
+      {url: `/health`, method: 'GET'
+    },
+      options);
+    }
+  
+/**
+ * @summary The same check behind authentication: the baseline of the benchmarks.
+ */
+export const getAuthenticatedHealth = (
+    
+ options?: SecondParameter<typeof sendRequest<Health>>,) => {
+      return sendRequest<Health>(
+      {url: `/health/authenticated`, method: 'GET'
+    },
+      options);
+    }
+  
+export const listTransactions = (
+    params?: ListTransactionsParams,
+ options?: SecondParameter<typeof sendRequest<TransactionPage>>,) => {
+      return sendRequest<TransactionPage>(
+      {url: `/transactions`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+export const createTransaction = (
+    transactionInput: TransactionInput,
+ options?: SecondParameter<typeof sendRequest<Transaction>>,) => {
+      return sendRequest<Transaction>(
+      {url: `/transactions`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: transactionInput
+    },
+      options);
+    }
+  
+export const getTransaction = (
+    transactionId: string,
+ options?: SecondParameter<typeof sendRequest<Transaction>>,) => {
+      return sendRequest<Transaction>(
+      {url: `/transactions/${transactionId}`, method: 'GET'
+    },
+      options);
+    }
+  
+export const getMe = (
+    
+ options?: SecondParameter<typeof sendRequest<CurrentUser>>,) => {
+      return sendRequest<CurrentUser>(
+      {url: `/me`, method: 'GET'
+    },
+      options);
+    }
+  
+export const listOffices = (
+    params?: ListOfficesParams,
+ options?: SecondParameter<typeof sendRequest<OfficePage>>,) => {
+      return sendRequest<OfficePage>(
+      {url: `/offices`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+export type LookUpBrokerageResult = NonNullable<Awaited<ReturnType<typeof lookUpBrokerage>>>
+export type StartPasswordSignInResult = NonNullable<Awaited<ReturnType<typeof startPasswordSignIn>>>
+export type CompletePasswordSignInResult = NonNullable<Awaited<ReturnType<typeof completePasswordSignIn>>>
+export type RefreshTokensResult = NonNullable<Awaited<ReturnType<typeof refreshTokens>>>
+export type EndLoginSessionResult = NonNullable<Awaited<ReturnType<typeof endLoginSession>>>
+export type GetHealthResult = NonNullable<Awaited<ReturnType<typeof getHealth>>>
+export type GetAuthenticatedHealthResult = NonNullable<Awaited<ReturnType<typeof getAuthenticatedHealth>>>
+export type ListTransactionsResult = NonNullable<Awaited<ReturnType<typeof listTransactions>>>
+export type CreateTransactionResult = NonNullable<Awaited<ReturnType<typeof createTransaction>>>
+export type GetTransactionResult = NonNullable<Awaited<ReturnType<typeof getTransaction>>>
+export type GetMeResult = NonNullable<Awaited<ReturnType<typeof getMe>>>
+export type ListOfficesResult = NonNullable<Awaited<ReturnType<typeof listOffices>>>
