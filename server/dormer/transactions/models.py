@@ -2,9 +2,10 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from dormer.core.clock import get_today
 from dormer.core.database import TenantRecord
 
 
@@ -55,6 +56,30 @@ class Transaction(TenantRecord):
     close_date: Mapped[date | None]
     external_id: Mapped[str | None]
     archived_at: Mapped[datetime | None]
+    # Something on it was sent or signed, so deleting archives it. Brokers must keep such records for years.
+    requires_retention: Mapped[bool] = mapped_column(default=False)
+
+    # Property facts. None means unknown.
+    county: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    year_built: Mapped[int | None]
+    bedroom_count: Mapped[int | None]
+    bathroom_count: Mapped[int | None]
+    has_hoa: Mapped[bool | None]
+    has_well: Mapped[bool | None]
+    has_septic: Mapped[bool | None]
+    # The RESO `PropertySubType`, such as "Condominium".
+    property_type: Mapped[str | None]
+    on_market_on: Mapped[date | None]
+
+    @property
+    def days_on_market(self) -> int | None:
+        """Days from `on_market_on` to acceptance, or to today while there is no contract."""
+        if self.on_market_on is None:
+            return None
+        end_date = self.accepted_on or get_today(self.timezone)
+        return max((end_date - self.on_market_on).days, 0)
 
 
 class Party(TenantRecord):
@@ -68,3 +93,17 @@ class Party(TenantRecord):
     company: Mapped[str | None]
     email: Mapped[str | None]
     phone: Mapped[str | None]
+
+
+class TransactionActivity(TenantRecord):
+    __tablename__ = "transaction_activities"
+    __table_args__ = (Index(None, "transaction_id", "sequence_number"),)
+
+    transaction_id: Mapped[UUID] = mapped_column(ForeignKey("transactions.id", ondelete="CASCADE"))
+    # Orders the entries that one request writes.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    # None when a client or a background task made the change.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The name at the time of the change.
+    actor_name: Mapped[str | None]
+    summary: Mapped[str]

@@ -199,6 +199,18 @@ def upgrade() -> None:
         sa.Column("close_date", sa.Date(), nullable=True),
         sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("requires_retention", sa.Boolean(), nullable=False),
+        sa.Column("county", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("year_built", sa.Integer(), nullable=True),
+        sa.Column("bedroom_count", sa.Integer(), nullable=True),
+        sa.Column("bathroom_count", sa.Integer(), nullable=True),
+        sa.Column("has_hoa", sa.Boolean(), nullable=True),
+        sa.Column("has_well", sa.Boolean(), nullable=True),
+        sa.Column("has_septic", sa.Boolean(), nullable=True),
+        sa.Column("property_type", sa.Text(), nullable=True),
+        sa.Column("on_market_on", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -257,3 +269,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_parties")),
     )
     op.create_index(op.f("ix_parties_transaction_id"), "parties", ["transaction_id"], unique=False)
+    op.create_table(
+        "transaction_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_name", sa.Text(), nullable=True),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_transaction_activities_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_transaction_activities_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_transaction_activities_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transaction_activities")),
+    )
+    op.create_index(
+        op.f("ix_transaction_activities_transaction_id_sequence_number"),
+        "transaction_activities",
+        ["transaction_id", "sequence_number"],
+        unique=False,
+    )
