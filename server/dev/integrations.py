@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from dev.sms import LoggingSmsSender
 from dormer.core.settings import Settings
 from dormer.integrations.registry import Integrations
 from dormer.production import create_integrations
@@ -10,4 +11,5 @@ from dormer.production import create_integrations
 def create_development_integrations(settings: Settings) -> Integrations:
     return replace(
         create_integrations(settings),
+        sms_sender=LoggingSmsSender(),
     )

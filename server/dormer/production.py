@@ -7,6 +7,7 @@ from dormer.core.outbound_http import OutboundHttpClient
 from dormer.core.settings import Settings
 from dormer.integrations.mail import SmtpMailSender
 from dormer.integrations.registry import Integrations
+from dormer.integrations.sms import HttpSmsSender, SmsSender
 from dormer.integrations.storage import DiskStorage, S3Storage, Storage
 
 
@@ -18,11 +19,21 @@ def create_storage(settings: Settings) -> Storage:
     raise ValueError("set exactly one of STORAGE_DIRECTORY and S3_BUCKET")
 
 
+def create_sms_sender(settings: Settings, http_client: OutboundHttpClient) -> SmsSender | None:
+    if settings.sms_gateway_url and settings.sms_gateway_token:
+        token = settings.sms_gateway_token.get_secret_value()
+        return HttpSmsSender(http_client, settings.sms_gateway_url, token)
+    if settings.sms_gateway_url or settings.sms_gateway_token:
+        raise ValueError("set both or neither of SMS_GATEWAY_URL and SMS_GATEWAY_TOKEN")
+    return None
+
+
 def create_integrations(settings: Settings) -> Integrations:
     http_client = OutboundHttpClient(settings.outbound_allowed_hosts)
     return Integrations(
         storage=create_storage(settings),
         mail_sender=SmtpMailSender(settings),
+        sms_sender=create_sms_sender(settings, http_client),
         http_client=http_client,
     )
 

@@ -15,8 +15,20 @@ class RecordingMailSender:
         self.sent_emails.append(email)
 
 
+class RecordingSmsSender:
+    def __init__(self):
+        self.sent_messages = []
+        self.error = None
+
+    def send_sms(self, sms):
+        if self.error:
+            raise self.error
+        self.sent_messages.append(sms)
+
+
 def create_test_integrations(settings):
     return replace(
         create_integrations(settings),
         mail_sender=RecordingMailSender(),
+        sms_sender=RecordingSmsSender(),
     )

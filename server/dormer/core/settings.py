@@ -33,6 +33,10 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_from_address: str
 
+    # Without a gateway, SMS is unavailable.
+    sms_gateway_url: str | None = None
+    sms_gateway_token: SecretStr | None = None
+
     storage_directory: Path | None = None
     s3_bucket: str | None = None
     s3_endpoint_url: str | None = None

@@ -7,6 +7,7 @@ from flask import current_app
 
 from dormer.core.outbound_http import OutboundHttpClient
 from dormer.integrations.mail import MailSender
+from dormer.integrations.sms import SmsSender
 from dormer.integrations.storage import Storage
 
 
@@ -14,6 +15,7 @@ from dormer.integrations.storage import Storage
 class Integrations:
     storage: Storage
     mail_sender: MailSender
+    sms_sender: SmsSender | None
     http_client: OutboundHttpClient
 
 
