@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Select, and_, select
 
 from dormer.core.database import db
 from dormer.core.errors import require_found
-from dormer.transactions.models import Transaction
+from dormer.transactions.models import Party, Transaction, Utility
 from dormer.users.models import Role, User
 
 
@@ -22,3 +22,26 @@ def select_visible_transactions(user: User) -> Select[Transaction]:
 def get_visible_transaction(user: User, transaction_id: UUID) -> Transaction:
     statement = select_visible_transactions(user).where(Transaction.id == transaction_id)
     return require_found(db.session.scalar(statement), f"transaction_id={transaction_id}")
+
+
+def get_archived_transaction(admin: User, transaction_id: UUID) -> Transaction:
+    statement = select_archived_transactions(admin).where(Transaction.id == transaction_id)
+    return require_found(db.session.scalar(statement), f"archived transaction_id={transaction_id}")
+
+
+def select_archived_transactions(admin: User) -> Select[Transaction]:
+    return select(Transaction).where(
+        Transaction.brokerage_id == admin.brokerage_id, Transaction.archived_at.is_not(None)
+    )
+
+
+def get_visible_party(user: User, party_id: UUID) -> Party:
+    statement = select(Party).join(Transaction).where(Party.id == party_id, match_visible_transactions(user))
+    return require_found(db.session.scalar(statement), f"party_id={party_id}")
+
+
+def get_visible_utility(user: User, utility_id: UUID) -> Utility:
+    statement = (
+        select(Utility).join(Transaction).where(Utility.id == utility_id, match_visible_transactions(user))
+    )
+    return require_found(db.session.scalar(statement), f"utility_id={utility_id}")

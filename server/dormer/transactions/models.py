@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dormer.core.clock import get_today
@@ -32,11 +32,21 @@ class PartyRole(StrEnum):
     OTHER = "other"
 
 
+class UtilityType(StrEnum):
+    ELECTRIC = "electric"
+    GAS = "gas"
+    WATER = "water"
+    INTERNET = "internet"
+    TRASH = "trash"
+
+
 class Transaction(TenantRecord):
     __tablename__ = "transactions"
     __table_args__ = (
-        Index(None, "owner_id", "created_at", "id"),
-        Index(None, "brokerage_id", "created_at", "id"),
+        Index(None, "owner_id", "status_priority", "created_at", "id"),
+        Index(None, "office_id", "status_priority", "created_at", "id"),
+        Index(None, "brokerage_id", "status_priority", "created_at", "id"),
+        Index(None, "brokerage_id", "archived_at", "id", postgresql_where="archived_at IS NOT NULL"),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -51,6 +61,10 @@ class Transaction(TenantRecord):
     mls_number: Mapped[str | None]
     side: Mapped[TransactionSide]
     status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.LISTING)
+    # Lists sort by this first, descending, so that active transactions lead.
+    status_priority: Mapped[int] = mapped_column(
+        Computed("array_position('{cancelled,closed,listing,under_contract}', status)", persisted=True)
+    )
     price_cents: Mapped[int] = mapped_column(BigInteger)
     accepted_on: Mapped[date | None]
     close_date: Mapped[date | None]
@@ -93,6 +107,18 @@ class Party(TenantRecord):
     company: Mapped[str | None]
     email: Mapped[str | None]
     phone: Mapped[str | None]
+
+
+class Utility(TenantRecord):
+    __tablename__ = "utilities"
+
+    transaction_id: Mapped[UUID] = mapped_column(
+        ForeignKey("transactions.id", ondelete="CASCADE"), index=True
+    )
+    type: Mapped[UtilityType]
+    provider: Mapped[str]
+    account_note: Mapped[str | None]
+    transfer_on: Mapped[date | None]
 
 
 class TransactionActivity(TenantRecord):

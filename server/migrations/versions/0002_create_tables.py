@@ -268,6 +268,14 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "status_priority",
+            sa.Integer(),
+            sa.Computed(
+                "array_position('{cancelled,closed,listing,under_contract}', status)", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.Column("price_cents", sa.BigInteger(), nullable=False),
         sa.Column("accepted_on", sa.Date(), nullable=True),
         sa.Column("close_date", sa.Date(), nullable=True),
@@ -295,15 +303,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
     )
     op.create_index(
-        op.f("ix_transactions_brokerage_id_created_at_id"),
+        op.f("ix_transactions_brokerage_id_archived_at_id"),
         "transactions",
-        ["brokerage_id", "created_at", "id"],
+        ["brokerage_id", "archived_at", "id"],
+        unique=False,
+        postgresql_where="archived_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_transactions_brokerage_id_status_priority_created_at_id"),
+        "transactions",
+        ["brokerage_id", "status_priority", "created_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_transactions_owner_id_created_at_id"),
+        op.f("ix_transactions_office_id_status_priority_created_at_id"),
         "transactions",
-        ["owner_id", "created_at", "id"],
+        ["office_id", "status_priority", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_owner_id_status_priority_created_at_id"),
+        "transactions",
+        ["owner_id", "status_priority", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -434,3 +455,37 @@ def upgrade() -> None:
         ["transaction_id", "sequence_number"],
         unique=False,
     )
+    op.create_table(
+        "utilities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "electric",
+                "gas",
+                "water",
+                "internet",
+                "trash",
+                name="utilitytype",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("account_note", sa.Text(), nullable=True),
+        sa.Column("transfer_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_utilities_brokerage_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_utilities_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_utilities")),
+    )
+    op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)

@@ -1,6 +1,6 @@
 import factory
 
-from dormer.transactions.models import Party, PartyRole, Transaction, TransactionSide
+from dormer.transactions.models import Party, PartyRole, Transaction, TransactionSide, Utility, UtilityType
 from tests.factories import ModelFactory, UserFactory
 
 
@@ -33,3 +33,16 @@ class PartyFactory(ModelFactory):
     transaction_id = factory.SelfAttribute("transaction.id")
     role = PartyRole.BUYER
     name = "Jordan Reyes"
+
+
+class UtilityFactory(ModelFactory):
+    class Meta:
+        model = Utility
+
+    class Params:
+        transaction = factory.SubFactory(TransactionFactory)
+
+    brokerage_id = factory.SelfAttribute("transaction.brokerage_id")
+    transaction_id = factory.SelfAttribute("transaction.id")
+    type = UtilityType.ELECTRIC
+    provider = "Northern Power"

@@ -1,0 +1,8 @@
+"""Reads through the API that several test modules assert on."""
+
+
+def list_activity_summaries(client, transaction_id):
+    """Return the summaries of a transaction's history, newest first."""
+    return [
+        item["summary"] for item in client.get(f"/transactions/{transaction_id}/activities").json["items"]
+    ]
