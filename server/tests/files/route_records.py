@@ -1,0 +1,1 @@
+BROKERAGE_RECORDS = {"page_number": lambda _owner: 1}
