@@ -78,6 +78,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
     )
     op.create_table(
+        "office_counting_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column(
+            "day_unit",
+            sa.Enum("calendar", "business", name="dayunit", native_enum=False, length=60),
+            nullable=True,
+        ),
+        sa.Column("rolls_forward", sa.Boolean(), nullable=True),
+        sa.Column("end_time", sa.Time(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_office_counting_rules_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["offices.id"], name=op.f("fk_office_counting_rules_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office_counting_rules")),
+        sa.UniqueConstraint(
+            "office_id", "state_code", name=op.f("uq_office_counting_rules_office_id_state_code")
+        ),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -342,6 +368,92 @@ def upgrade() -> None:
         "transactions",
         ["owner_id", "status_priority", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "deadlines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "deadline_type",
+            sa.Enum(
+                "offer_expiry",
+                "earnest_money",
+                "additional_earnest_money",
+                "option_fee",
+                "option",
+                "seller_disclosures",
+                "inspection",
+                "lead_paint",
+                "appraisal",
+                "financing",
+                "title",
+                "hoa_review",
+                "insurance",
+                "sale_of_home",
+                "closing_disclosure",
+                "walkthrough",
+                "closing",
+                "possession",
+                "listing_task",
+                "other",
+                name="deadlinetype",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_days_before", sa.Integer(), nullable=False),
+        sa.Column("remind_on", sa.Date(), nullable=True),
+        sa.Column("reminder_pending", sa.Boolean(), nullable=False),
+        sa.Column(
+            "anchor",
+            sa.Enum("acceptance", "closing", "document", name="deadlineanchor", native_enum=False, length=60),
+            nullable=True,
+        ),
+        sa.Column("day_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "day_unit",
+            sa.Enum("calendar", "business", name="dayunit", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("rolls_forward", sa.Boolean(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.Column("document_name", sa.Text(), nullable=True),
+        sa.Column("document_received_on", sa.Date(), nullable=True),
+        sa.Column("explanation", sa.Text(), nullable=True),
+        sa.Column("manually_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_deadlines_brokerage_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_deadlines_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deadlines")),
+    )
+    op.create_index(
+        "ix_deadlines_open_due_at",
+        "deadlines",
+        ["brokerage_id", "due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("done_at IS NULL AND cancelled_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_deadlines_remind_on"),
+        "deadlines",
+        ["remind_on"],
+        unique=False,
+        postgresql_where=sa.text("reminder_pending"),
+    )
+    op.create_index(
+        op.f("ix_deadlines_transaction_id_due_at"), "deadlines", ["transaction_id", "due_at"], unique=False
     )
     op.create_table(
         "outbox_messages",
