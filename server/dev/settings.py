@@ -6,6 +6,7 @@ from pathlib import Path
 from dormer.core.settings import Settings
 
 API_PORT = int(os.environ.get("API_PORT", "8000"))
+PREVIEW_URL = f"http://localhost:{API_PORT + 3}"
 DATA_DIRECTORY = Path(os.environ.get("DEV_DATA_DIRECTORY", Path(__file__).parents[2] / ".dev"))
 
 DEFAULT_ENVIRONMENT = {
@@ -18,6 +19,9 @@ DEFAULT_ENVIRONMENT = {
     "REQUEST_RATE_LIMIT": "100000 per minute",
     "SIGN_IN_RATE_LIMIT": "1000 per minute",
     "OUTBOUND_ALLOWED_HOSTS": '["localhost", "127.0.0.1"]',
+    "APP_LINK_PREFIXES": f'["{PREVIEW_URL}/", "dormer://", "exp://"]',
+    "PASSKEY_RP_ID": "localhost",
+    "PASSKEY_EXTRA_ORIGINS": f'["{PREVIEW_URL}"]',
     "SMTP_HOST": "127.0.0.1",
     "SMTP_PORT": str(API_PORT + 1),
     "SMTP_SECURITY": "none",

@@ -9,7 +9,7 @@ from dormer.auth.sessions import get_active_login_session, require_active_subscr
 from dormer.auth.tokens import TokenKind, decode_token
 from dormer.core.api import is_anonymous_allowed
 from dormer.core.errors import ApiError
-from dormer.core.realtime import get_login_room, get_user_room
+from dormer.core.realtime import get_brokerage_room, get_login_room, get_user_room
 from dormer.users.access import get_allowed_roles
 
 
@@ -28,12 +28,13 @@ def authenticate_request() -> None:
 
 
 def authenticate_socket(credentials: object = None) -> None:
-    """Admit a socket that sends `{accessToken}` to the rooms of its user and login."""
+    """Admit a socket that sends `{accessToken}` to the rooms of its brokerage, user and login."""
     access_token = credentials.get("accessToken") if isinstance(credentials, dict) else None
     try:
         login_session = _authenticate_access_token(str(access_token))
     except ApiError as error:
         raise ConnectionRefusedError(error.code) from error
+    join_room(get_brokerage_room(login_session.brokerage_id))
     join_room(get_user_room(login_session.user_id))
     join_room(get_login_room(login_session.id))
 

@@ -1,10 +1,12 @@
-from dormer.auth import service, sessions
+from dormer.auth import passkeys, service, sessions
 from dormer.auth.schemas import (
     LoginInput,
     Lookup,
     LookupInput,
     MfaChallenge,
     MfaInput,
+    PasskeyRequestOptions,
+    PasskeySignInInput,
     RefreshInput,
     TokenPair,
 )
@@ -37,6 +39,21 @@ def start_password_sign_in(login_input: LoginInput) -> MfaChallenge:
 @blueprint.returns(TokenPair)
 def complete_password_sign_in(mfa_input: MfaInput) -> TokenPair:
     return service.complete_password_sign_in(mfa_input)
+
+
+@blueprint.post("/passkey-challenges")
+@allow_anonymous
+@blueprint.returns(PasskeyRequestOptions, 201)
+def start_passkey_sign_in() -> PasskeyRequestOptions:
+    return passkeys.create_request_options()
+
+
+@blueprint.post("/passkey")
+@allow_anonymous
+@blueprint.body(PasskeySignInInput)
+@blueprint.returns(TokenPair)
+def complete_passkey_sign_in(sign_in_input: PasskeySignInInput) -> TokenPair:
+    return passkeys.sign_in_with_passkey(sign_in_input)
 
 
 @blueprint.post("/refresh")

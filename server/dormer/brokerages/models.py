@@ -20,6 +20,8 @@ class Brokerage(Record):
 
     name: Mapped[str]
     subscription_active: Mapped[bool] = mapped_column(default=True)
+    # Members sign in at the brokerage's identity provider, and passwords are refused.
+    sso_enforced: Mapped[bool] = mapped_column(default=False)
     license_number: Mapped[str | None]
     supervising_broker_name: Mapped[str | None]
     supervising_broker_license_number: Mapped[str | None]

@@ -73,6 +73,12 @@ class StateCodeField(TextField):
         return text.upper()
 
 
+class SecretField(fields.String):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(**options)
+        self.validators.append(validate.Length(1, 4096))
+
+
 class CentsField(fields.Integer):
     def __init__(self, **options: Any) -> None:
         super().__init__(strict=True, **options)
@@ -105,4 +111,4 @@ Phone = Annotated[str, PhoneField]
 StateCode = Annotated[str, StateCodeField]
 Cents = Annotated[int, CentsField]
 # Kept exactly as sent: passwords, tokens and credentials.
-Secret = Annotated[str, fields.String(required=True, validate=validate.Length(1, 4096))]
+Secret = Annotated[str, SecretField]

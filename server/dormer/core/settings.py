@@ -1,7 +1,7 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Literal, cast
+from typing import Annotated, Literal, cast
 
 from flask import current_app
 from pydantic import Field, SecretStr, field_validator
@@ -25,6 +25,18 @@ class Settings(BaseSettings):
     sign_in_rate_limit: str = "60 per minute"
     # Hosts that outbound requests may reach over HTTP or on a private network.
     outbound_allowed_hosts: list[str] = []
+
+    # Where sign-ins may return to. Emailed links open the first.
+    app_link_prefixes: list[str] = Field(default=["dormer://"], min_length=1)
+    # The domain that passkeys belong to: the host of `public_url` unless set. Changing it voids them.
+    passkey_rp_id: str | None = None
+    passkey_extra_origins: list[str] = []
+    # The builds that may use passkeys: `TEAMID.bundle.id` on iOS, and SHA-256 as `AB:CD:...` on Android.
+    apple_app_ids: list[str] = []
+    android_package_name: str | None = None
+    android_certificate_fingerprints: list[
+        Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
+    ] = []
 
     smtp_host: str
     smtp_port: int = 587

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -12,6 +13,12 @@ class Role(StrEnum):
     AGENT = "agent"
     STAFF = "staff"
     ADMIN = "admin"
+
+
+class MemberStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    DEACTIVATED = "deactivated"
 
 
 class User(TenantRecord):
@@ -31,7 +38,17 @@ class User(TenantRecord):
     mls_member_id: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str | None]
+    last_signed_in_at: Mapped[datetime | None]
+    # When the brokerage's identity provider last vouched for the member.
+    sso_signed_in_at: Mapped[datetime | None]
 
     # Loaded with every user: nearly every use needs the office's time zone or the brokerage's features.
     brokerage: Mapped[Brokerage] = relationship(lazy="joined", innerjoin=True)
     office: Mapped[Office] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def status(self) -> MemberStatus:
+        if not self.active:
+            return MemberStatus.DEACTIVATED
+        has_joined = self.password_hash is not None or self.last_signed_in_at is not None
+        return MemberStatus.ACTIVE if has_joined else MemberStatus.INVITED

@@ -2,17 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from dormer.auth.passwords import hash_password
-from tests.factories import EmailDomainFactory, UserFactory, update_record
-
-PASSWORD = "correct horse battery"
+from tests.auth.helpers import PASSWORD, create_member, sign_in_with_code
+from tests.factories import update_record
 
 
 @pytest.fixture
 def member(app):
-    user = UserFactory(email="maya@northlake.example", password_hash=hash_password(PASSWORD))
-    EmailDomainFactory(brokerage_id=user.brokerage_id)
-    return user
+    return create_member()
 
 
 @pytest.fixture
@@ -97,3 +93,24 @@ def test_mail_outage_is_reported(post_password, integrations):
     integrations.mail_sender.is_available = False
 
     assert post_password().json["code"] == "mail_unavailable"
+
+
+def test_new_challenges_bring_no_new_guesses(anonymous_client, member):
+    for _ in range(5):
+        sign_in_with_code(anonymous_client, member.email, "wrong")
+
+    response = anonymous_client.post("/auth/login", json={"email": member.email, "password": PASSWORD})
+
+    assert response.json["code"] == "too_many_attempts"
+
+
+def test_member_deactivated_after_the_password_gets_no_login(member, post_code):
+    update_record(member, active=False)
+
+    assert post_code().json["code"] == "invalid_credentials"
+
+
+def test_deactivated_member_gets_the_answer_for_a_wrong_password(member, post_password):
+    update_record(member, active=False)
+
+    assert post_password().json["code"] == "invalid_credentials"
