@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from dev.mls.client import add_development_mls
 from dev.sms import LoggingSmsSender
 from dormer.core.settings import Settings
 from dormer.integrations.registry import Integrations
@@ -9,7 +10,9 @@ from dormer.production import create_integrations
 
 
 def create_development_integrations(settings: Settings) -> Integrations:
+    integrations = create_integrations(settings)
     return replace(
-        create_integrations(settings),
+        integrations,
+        create_mls_client=add_development_mls(integrations.create_mls_client),
         sms_sender=LoggingSmsSender(),
     )

@@ -6,6 +6,7 @@ from dormer.app import create_app
 from dormer.core.outbound_http import OutboundHttpClient
 from dormer.core.settings import Settings
 from dormer.integrations.mail import SmtpMailSender
+from dormer.integrations.mls.reso_client import create_reso_client_factory
 from dormer.integrations.registry import Integrations
 from dormer.integrations.sms import HttpSmsSender, SmsSender
 from dormer.integrations.storage import DiskStorage, S3Storage, Storage
@@ -35,6 +36,7 @@ def create_integrations(settings: Settings) -> Integrations:
         mail_sender=SmtpMailSender(settings),
         sms_sender=create_sms_sender(settings, http_client),
         http_client=http_client,
+        create_mls_client=create_reso_client_factory(http_client),
     )
 
 

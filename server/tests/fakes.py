@@ -2,6 +2,7 @@ from dataclasses import replace
 
 from dormer.integrations.mail import MailDeliveryError
 from dormer.production import create_integrations
+from tests.listings.fakes import FakeMls
 
 
 class RecordingMailSender:
@@ -30,5 +31,6 @@ def create_test_integrations(settings):
     return replace(
         create_integrations(settings),
         mail_sender=RecordingMailSender(),
+        create_mls_client=FakeMls(),
         sms_sender=RecordingSmsSender(),
     )

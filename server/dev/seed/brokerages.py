@@ -3,6 +3,7 @@
 from functools import cache
 
 from dev.seed.context import SeedContext
+from dev.seed.listings import connect_development_mls
 from dormer.auth.passwords import hash_password
 from dormer.brokerages.models import Brokerage, EmailDomain, Office
 from dormer.core.database import insert_record
@@ -60,7 +61,7 @@ def create_brokerage(name: str, domain: str, *, subscription_active: bool = True
         )
         return insert_record(user)
 
-    return SeedContext(
+    context = SeedContext(
         brokerage=brokerage,
         domain=domain,
         office=office,
@@ -76,6 +77,8 @@ def create_brokerage(name: str, domain: str, *, subscription_active: bool = True
             for name, mailbox, specialties, is_second in COLLEAGUES
         ],
     )
+    connect_development_mls(context)
+    return context
 
 
 def _create_office(brokerage: Brokerage, name: str, postal_address: str, showing_fee_cents: int) -> Office:

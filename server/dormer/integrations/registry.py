@@ -7,6 +7,7 @@ from flask import current_app
 
 from dormer.core.outbound_http import OutboundHttpClient
 from dormer.integrations.mail import MailSender
+from dormer.integrations.mls.client import MlsClientFactory
 from dormer.integrations.sms import SmsSender
 from dormer.integrations.storage import Storage
 
@@ -17,6 +18,7 @@ class Integrations:
     mail_sender: MailSender
     sms_sender: SmsSender | None
     http_client: OutboundHttpClient
+    create_mls_client: MlsClientFactory
 
 
 def get_integrations() -> Integrations:

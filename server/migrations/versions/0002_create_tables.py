@@ -37,6 +37,15 @@ def upgrade() -> None:
         op.f("ix_login_throttles_window_ends_at"), "login_throttles", ["window_ends_at"], unique=False
     )
     op.create_table(
+        "document_rule_sets",
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_document_rule_sets_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("brokerage_id", name=op.f("pk_document_rule_sets")),
+    )
+    op.create_table(
         "email_domains",
         sa.Column("domain", sa.Text(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -46,6 +55,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("domain", name=op.f("pk_email_domains")),
     )
     op.create_index(op.f("ix_email_domains_brokerage_id"), "email_domains", ["brokerage_id"], unique=False)
+    op.create_table(
+        "mls_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "vendor",
+            sa.Enum(
+                "standard",
+                "bridge",
+                "trestle",
+                "mls_grid",
+                "spark",
+                name="mlsvendor",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("base_url", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=False),
+        sa.Column("token_url", sa.Text(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("originating_system_name", sa.Text(), nullable=True),
+        sa.Column("listing_id_prefix", sa.Text(), nullable=True),
+        sa.Column("tested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "test_failure",
+            sa.Enum(
+                "forbidden_address",
+                "unreachable",
+                "timeout",
+                "credentials_rejected",
+                "token_endpoint_invalid",
+                "access_denied",
+                "resource_not_found",
+                "query_rejected",
+                "rate_limited",
+                "server_error",
+                "invalid_response",
+                "response_too_large",
+                "empty_feed",
+                "ambiguous_listing",
+                name="mlsfailure",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_mls_connections_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mls_connections")),
+        sa.UniqueConstraint("brokerage_id", "name", name=op.f("uq_mls_connections_brokerage_id_name")),
+    )
     op.create_table(
         "offices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -78,6 +144,85 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
     )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("mls_number", sa.Text(), nullable=False),
+        sa.Column("mls_name", sa.Text(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cache_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_source_key", sa.Text(), nullable=True),
+        sa.Column("photo_file_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "active_under_contract",
+                "coming_soon",
+                "pending",
+                "closed",
+                "hold",
+                "withdrawn",
+                "expired",
+                "canceled",
+                "unknown",
+                name="listingstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("state_code", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("county", sa.Text(), nullable=True),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column("list_price_cents", sa.BigInteger(), nullable=True),
+        sa.Column("parcel_number", sa.Text(), nullable=True),
+        sa.Column("legal_description", sa.Text(), nullable=True),
+        sa.Column("inclusions", sa.Text(), nullable=True),
+        sa.Column("exclusions", sa.Text(), nullable=True),
+        sa.Column("owner_name", sa.Text(), nullable=True),
+        sa.Column("listing_terms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("property_sub_type", sa.Text(), nullable=True),
+        sa.Column("year_built", sa.Integer(), nullable=True),
+        sa.Column("has_hoa", sa.Boolean(), nullable=True),
+        sa.Column("has_well", sa.Boolean(), nullable=True),
+        sa.Column("has_septic", sa.Boolean(), nullable=True),
+        sa.Column("sewer", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("water_source", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("disclosures", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("documents_available", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("bedroom_count", sa.Integer(), nullable=True),
+        sa.Column("bathroom_count", sa.Integer(), nullable=True),
+        sa.Column("living_area_square_feet", sa.Integer(), nullable=True),
+        sa.Column("days_on_market", sa.Integer(), nullable=True),
+        sa.Column("on_market_on", sa.Date(), nullable=True),
+        sa.Column("list_agent_name", sa.Text(), nullable=True),
+        sa.Column("list_agent_email", sa.Text(), nullable=True),
+        sa.Column("list_agent_phone", sa.Text(), nullable=True),
+        sa.Column("list_agent_license_number", sa.Text(), nullable=True),
+        sa.Column("list_office_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_listings_brokerage_id")),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["mls_connections.id"],
+            name=op.f("fk_listings_connection_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_file_id"], ["stored_files.id"], name=op.f("fk_listings_photo_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("connection_id", "mls_number", name=op.f("uq_listings_connection_id_mls_number")),
+    )
+    op.create_index(op.f("ix_listings_photo_file_id"), "listings", ["photo_file_id"], unique=False)
     op.create_table(
         "office_counting_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -192,6 +337,46 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_created_at"), "idempotency_records", ["created_at"], unique=False
     )
     op.create_table(
+        "listing_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("source_key", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "seller_disclosure",
+                "lead_disclosure",
+                "hoa",
+                "other",
+                name="listingdocumentkind",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("read_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_listing_documents_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_listing_documents_file_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_listing_documents_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_documents")),
+    )
+    op.create_index(op.f("ix_listing_documents_file_id"), "listing_documents", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_listing_documents_listing_id"), "listing_documents", ["listing_id"], unique=False
+    )
+    op.create_table(
         "login_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -233,6 +418,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
     )
     op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "mls_memberships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["mls_connections.id"],
+            name=op.f("fk_mls_memberships_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mls_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_mls_memberships")),
+    )
+    op.create_index(
+        op.f("ix_mls_memberships_connection_id"), "mls_memberships", ["connection_id"], unique=False
+    )
     op.create_table(
         "notification_preferences",
         sa.Column("id", sa.Uuid(), nullable=False),
