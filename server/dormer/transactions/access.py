@@ -24,15 +24,15 @@ def get_visible_transaction(user: User, transaction_id: UUID) -> Transaction:
     return require_found(db.session.scalar(statement), f"transaction_id={transaction_id}")
 
 
+def match_archived_transactions(admin: User) -> ColumnElement[bool]:
+    return and_(Transaction.brokerage_id == admin.brokerage_id, Transaction.archived_at.is_not(None))
+
+
 def get_archived_transaction(admin: User, transaction_id: UUID) -> Transaction:
-    statement = select_archived_transactions(admin).where(Transaction.id == transaction_id)
-    return require_found(db.session.scalar(statement), f"archived transaction_id={transaction_id}")
-
-
-def select_archived_transactions(admin: User) -> Select[Transaction]:
-    return select(Transaction).where(
-        Transaction.brokerage_id == admin.brokerage_id, Transaction.archived_at.is_not(None)
+    statement = select(Transaction).where(
+        match_archived_transactions(admin), Transaction.id == transaction_id
     )
+    return require_found(db.session.scalar(statement), f"archived_transaction_id={transaction_id}")
 
 
 def get_visible_party(user: User, party_id: UUID) -> Party:

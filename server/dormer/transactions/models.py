@@ -59,6 +59,11 @@ class Transaction(TenantRecord):
     # The property's IANA zone, in which contract deadlines end.
     timezone: Mapped[str]
     mls_number: Mapped[str | None]
+    listing_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("listings.id", ondelete="SET NULL"), index=True
+    )
+    # The listing has a photo.
+    has_photo: Mapped[bool] = mapped_column(default=False)
     side: Mapped[TransactionSide]
     status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.LISTING)
     # Lists sort by this first, descending, so that active transactions lead.
@@ -66,6 +71,8 @@ class Transaction(TenantRecord):
         Computed("array_position('{cancelled,closed,listing,under_contract}', status)", persisted=True)
     )
     price_cents: Mapped[int] = mapped_column(BigInteger)
+    # Restored to `price_cents` if the contract ends.
+    pre_contract_price_cents: Mapped[int | None] = mapped_column(BigInteger)
     accepted_on: Mapped[date | None]
     close_date: Mapped[date | None]
     external_id: Mapped[str | None]

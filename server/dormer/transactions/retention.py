@@ -1,4 +1,4 @@
-"""Deletion of transactions. One on which something was sent or signed is archived instead."""
+"""A transaction on which something was sent or signed is archived instead of deleted."""
 
 from uuid import UUID
 

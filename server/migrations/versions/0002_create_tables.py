@@ -145,6 +145,59 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
     )
     op.create_table(
+        "time_of_sale_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column("county", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum(
+                "always",
+                "has_septic",
+                "has_well",
+                "has_hoa",
+                name="propertycondition",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("min_age_years", sa.Integer(), nullable=True),
+        sa.Column(
+            "milestone",
+            sa.Enum(
+                "before_marketing",
+                "before_contract",
+                "before_option_end",
+                "before_closing",
+                name="milestone",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "responsible_party",
+            sa.Enum("seller", "buyer", name="responsibleparty", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("valid_day_count", sa.Integer(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_time_of_sale_rules_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_of_sale_rules")),
+    )
+    op.create_index(
+        op.f("ix_time_of_sale_rules_brokerage_id"), "time_of_sale_rules", ["brokerage_id"], unique=False
+    )
+    op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -569,6 +622,8 @@ def upgrade() -> None:
         sa.Column("postal_code", sa.Text(), nullable=True),
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("mls_number", sa.Text(), nullable=True),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("has_photo", sa.Boolean(), nullable=False),
         sa.Column(
             "side",
             sa.Enum("buyer", "seller", name="transactionside", native_enum=False, length=60),
@@ -596,6 +651,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("pre_contract_price_cents", sa.BigInteger(), nullable=True),
         sa.Column("accepted_on", sa.Date(), nullable=True),
         sa.Column("close_date", sa.Date(), nullable=True),
         sa.Column("external_id", sa.Text(), nullable=True),
@@ -617,6 +673,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["brokerage_id"], ["brokerages.id"], name=op.f("fk_transactions_brokerage_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_transactions_listing_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["office_id"], ["offices.id"], name=op.f("fk_transactions_office_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_transactions_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
@@ -634,6 +693,7 @@ def upgrade() -> None:
         ["brokerage_id", "status_priority", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_transactions_listing_id"), "transactions", ["listing_id"], unique=False)
     op.create_index(
         op.f("ix_transactions_office_id_status_priority_created_at_id"),
         "transactions",
@@ -932,3 +992,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_utilities")),
     )
     op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)
+    op.create_table(
+        "time_of_sale_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("jurisdiction", sa.Text(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "done", "waived", name="timeofsalestatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column(
+            "milestone",
+            sa.Enum(
+                "before_marketing",
+                "before_contract",
+                "before_option_end",
+                "before_closing",
+                name="milestone",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "responsible_party",
+            sa.Enum("seller", "buyer", name="responsibleparty", native_enum=False, length=60),
+            nullable=True,
+        ),
+        sa.Column("valid_day_count", sa.Integer(), nullable=True),
+        sa.Column("issued_on", sa.Date(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_time_of_sale_items_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["transaction_documents.id"],
+            name=op.f("fk_time_of_sale_items_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_time_of_sale_items_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_of_sale_items")),
+        sa.UniqueConstraint(
+            "transaction_id", "rule_id", name=op.f("uq_time_of_sale_items_transaction_id_rule_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_time_of_sale_items_document_id"), "time_of_sale_items", ["document_id"], unique=False
+    )
