@@ -23,6 +23,7 @@ CONTINGENCY_TYPES = {
     DeadlineType.HOA_REVIEW,
     DeadlineType.INSURANCE,
     DeadlineType.SALE_OF_HOME,
+    DeadlineType.OTHER_CONTINGENCY,
 }
 
 DEFAULT_PRESET_DESCRIPTION = (

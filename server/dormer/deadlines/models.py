@@ -32,6 +32,7 @@ class DeadlineType(StrEnum):
     CLOSING = "closing"
     POSSESSION = "possession"
     LISTING_TASK = "listing_task"
+    OTHER_CONTINGENCY = "other_contingency"
     OTHER = "other"
 
 

@@ -26,6 +26,7 @@ DEADLINE_TITLES = {
     DeadlineType.CLOSING: "Closing",
     DeadlineType.POSSESSION: "Possession",
     DeadlineType.LISTING_TASK: "Listing task",
+    DeadlineType.OTHER_CONTINGENCY: "Contingency ends",
     DeadlineType.OTHER: "Contract deadline",
 }
 

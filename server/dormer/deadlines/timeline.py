@@ -46,6 +46,8 @@ MAX_PERIOD_COUNT = 50
 CLOSING_PERIOD = TimelinePeriod(
     deadline_type=DeadlineType.CLOSING, day_count=0, anchor=DeadlineAnchor.CLOSING
 )
+# A timeline can have several of each of these, which differ by title.
+REPEATABLE_TYPES = {DeadlineType.OTHER, DeadlineType.OTHER_CONTINGENCY}
 SKIPPED_CHANGES = {TimelineChange.SKIPPED_DONE, TimelineChange.SKIPPED_MANUALLY_EDITED}
 
 
@@ -158,7 +160,7 @@ def _plan_move(
 def _replaces(period: TimelinePeriod, deadline: Deadline) -> bool:
     if deadline.done or period.deadline_type != deadline.deadline_type:
         return False
-    return period.deadline_type != DeadlineType.OTHER or get_period_title(period) == deadline.title
+    return period.deadline_type not in REPEATABLE_TYPES or get_period_title(period) == deadline.title
 
 
 def _resolve_rules(

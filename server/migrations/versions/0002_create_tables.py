@@ -734,6 +734,7 @@ def upgrade() -> None:
                 "closing",
                 "possession",
                 "listing_task",
+                "other_contingency",
                 "other",
                 name="deadlinetype",
                 native_enum=False,

@@ -42,11 +42,6 @@ TWO_DAYS_LATER = ContractDates(accepted_on=date(2027, 1, 13), close_date=date(20
 PREVIEW_BODY = {"acceptedOn": "2027-01-11", "closeDate": "2027-02-26"}
 
 
-@pytest.fixture
-def transaction(agent):
-    return TransactionFactory(owner=agent)
-
-
 def list_open_due_dates(transaction):
     statement = select(Deadline).filter_by(transaction_id=transaction.id).where(match_open_deadlines())
     deadlines = db.session.scalars(statement.order_by(Deadline.due_at))

@@ -1,0 +1,13 @@
+from marshmallow import fields
+
+from dormer.core.schemas import ResponseSchema
+from dormer.deadlines.schemas import DeadlineSchema
+
+
+class HomeSchema(ResponseSchema):
+    has_transactions = fields.Boolean()
+    active_transaction_count = fields.Integer()
+    under_contract_cents = fields.Integer()
+    deadlines = fields.List(fields.Nested(DeadlineSchema))
+    # True if more deadlines are past due or due today than `deadlines` holds.
+    has_more_due_deadlines = fields.Boolean()
