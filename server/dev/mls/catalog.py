@@ -15,10 +15,10 @@ MEDIA_URL = "https://media.lakes-mls.example"
 OWNER_NAMES = [
     "Harold Jensen and Ruth Jensen",
     "Anita Desai",
-    "Marcus Bell and Tessa Bell",
+    "Owen Faber and Tessa Faber",
     "Joan Pruitt",
     "Tou Vang and Mai Vang",
-    "Peter Sandvik",
+    "Peter Aune",
 ]
 # Name, email, phone, license and office.
 LISTING_AGENTS = [

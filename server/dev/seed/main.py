@@ -1,6 +1,7 @@
 """Sample data, dated relative to today. Every name and address is invented."""
 
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
+from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
 from dev.seed.transactions import seed_transactions
 
@@ -8,6 +9,7 @@ from dev.seed.transactions import seed_transactions
 def add_sample_data(context: SeedContext) -> None:
     """Seed each domain, in the order of the import rules."""
     seed_transactions(context)
+    seed_buyer_agreements(context)
 
 
 def seed_development_data() -> None:

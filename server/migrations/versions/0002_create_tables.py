@@ -376,6 +376,69 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_authenticators_user_id")),
     )
     op.create_table(
+        "buyer_agreements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("buyers_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("buyer_names", sa.Text(), nullable=False),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column("compensation_basis_points", sa.Integer(), nullable=True),
+        sa.Column("compensation_cents", sa.BigInteger(), nullable=True),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("is_exclusive", sa.Boolean(), nullable=False),
+        sa.Column("search_area", sa.Text(), nullable=True),
+        sa.Column("protection_day_count", sa.Integer(), nullable=False),
+        sa.Column("additional_terms", sa.Text(), nullable=True),
+        sa.Column("form_answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("is_summary", sa.Boolean(), nullable=False),
+        sa.Column("signer_positions_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("signed_file_id", sa.Uuid(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(compensation_basis_points, compensation_cents) = 1",
+            name=op.f("ck_buyer_agreements_one_compensation"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_buyer_agreements_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_buyer_agreements_file_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_buyer_agreements_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["signed_file_id"], ["stored_files.id"], name=op.f("fk_buyer_agreements_signed_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_buyer_agreements")),
+    )
+    op.create_index(
+        op.f("ix_buyer_agreements_brokerage_id_created_at_id"),
+        "buyer_agreements",
+        ["brokerage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_buyer_agreements_file_id"), "buyer_agreements", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_buyer_agreements_owner_id_created_at_id"),
+        "buyer_agreements",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_buyer_agreements_signed_file_id"), "buyer_agreements", ["signed_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_buyer_agreements_updated_at"),
+        "buyer_agreements",
+        ["updated_at"],
+        unique=False,
+        postgresql_where="file_id IS NULL",
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
