@@ -6,7 +6,6 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dormer.core.database import TenantRecord
 from dormer.files.models import StoredFile
-from dormer.users.models import User
 
 
 class TransactionDocument(TenantRecord):
@@ -17,10 +16,11 @@ class TransactionDocument(TenantRecord):
     file_id: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"), index=True)
     name: Mapped[str]
     uploaded_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The name at the time of the upload.
+    uploaded_by_name: Mapped[str]
     # The document was sent or signed. Brokers must keep those, so deleting it only archives it.
     is_retained: Mapped[bool] = mapped_column(default=False)
     archived_at: Mapped[datetime | None]
 
     # Loaded with every document: each use shows or reads its file.
     file: Mapped[StoredFile] = relationship(lazy="joined", innerjoin=True)
-    uploaded_by: Mapped[User] = relationship(lazy="raise")

@@ -60,8 +60,27 @@ def render_pdf_page(content: bytes, page_number: int, max_edge_pixels: int) -> b
 
 def flatten_annotations(pdf: pikepdf.Pdf) -> None:
     """Make form values and other annotations part of the pages, where they can no longer be edited."""
-    pdf.generate_appearance_streams()
+    if "/AcroForm" in pdf.Root:
+        # qpdf generates ASCII text only, so appearances that the file already has are preferred.
+        pdf.Root.AcroForm.NeedAppearances = _has_value_without_appearance(pdf)
+        pdf.generate_appearance_streams()
     pdf.flatten_annotations("all")
+    # qpdf leaves empty fields that have no appearance, which a viewer would still let anyone fill.
+    for page in pdf.pages:
+        if "/Annots" in page.obj:
+            page.obj.Annots = [item for item in page.obj.Annots.as_list() if not _is_form_widget(item)]
+
+
+def _is_form_widget(annotation: pikepdf.Object) -> bool:
+    return isinstance(annotation, pikepdf.Dictionary) and annotation.get("/Subtype") == pikepdf.Name.Widget
+
+
+def _has_value_without_appearance(pdf: pikepdf.Pdf) -> bool:
+    return any(
+        "/AP" not in annotation.obj and pdf.acroform.get_field_for_annotation(annotation).value_as_string
+        for page in pdf.pages
+        for annotation in pdf.acroform.get_widget_annotations_for_page(page)
+    )
 
 
 def merge_pdfs(contents: Sequence[bytes]) -> bytes:

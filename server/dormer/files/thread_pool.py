@@ -1,4 +1,4 @@
-"""Runs image and PDF work on native threads, so that a gevent process keeps serving other requests."""
+"""Runs image and PDF work on a native thread, so that a gevent process keeps serving other requests."""
 
 from collections.abc import Callable
 from functools import cache
@@ -8,8 +8,8 @@ from gevent.hub import Hub, get_hub
 from gevent.threadpool import ThreadPool
 from gevent.util import wrap_errors
 
-# Also bounds how many decoded images one process holds in memory.
-THREAD_COUNT = 2
+# One thread, because WeasyPrint's fonts are not thread-safe. More API processes render more at once.
+THREAD_COUNT = 1
 
 P = ParamSpec("P")
 T = TypeVar("T")

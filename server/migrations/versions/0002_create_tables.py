@@ -992,6 +992,7 @@ def upgrade() -> None:
         sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("uploaded_by_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by_name", sa.Text(), nullable=False),
         sa.Column("is_retained", sa.Boolean(), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -16,5 +16,6 @@ class TransactionDocumentFactory(ModelFactory):
     brokerage_id = factory.SelfAttribute("transaction.brokerage_id")
     transaction_id = factory.SelfAttribute("transaction.id")
     uploaded_by_id = factory.SelfAttribute("transaction.owner_id")
+    uploaded_by_name = "Maya Okafor"
     file = factory.SubFactory(StoredFileFactory, brokerage_id=factory.SelfAttribute("..brokerage_id"))
     name = "Inspection report"
