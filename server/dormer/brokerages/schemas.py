@@ -7,6 +7,7 @@ from dormer.core.schemas import ResponseSchema, get_response_schema
 class BrokerageSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
+    sso_enforced = fields.Boolean()
     features = fields.Nested(get_response_schema(Features))
 
 

@@ -36,6 +36,7 @@ class User(TenantRecord):
     emergency_contact_name: Mapped[str | None]
     emergency_contact_phone: Mapped[str | None]
     mls_member_id: Mapped[str | None]
+    photo_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_files.id"), index=True)
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str | None]
     last_signed_in_at: Mapped[datetime | None]

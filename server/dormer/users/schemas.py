@@ -19,5 +19,7 @@ class CurrentUserSchema(UserSummarySchema):
     emergency_contact_name = fields.String(allow_none=True)
     emergency_contact_phone = fields.String(allow_none=True)
     mls_member_id = fields.String(allow_none=True)
+    # Changes with the photo at `/users/{id}/photo`.
+    photo_file_id = fields.UUID(allow_none=True)
     brokerage = fields.Nested(BrokerageSchema)
     office = fields.Nested(OfficeSchema)

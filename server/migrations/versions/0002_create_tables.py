@@ -320,6 +320,7 @@ def upgrade() -> None:
         sa.Column("emergency_contact_name", sa.Text(), nullable=True),
         sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column("mls_member_id", sa.Text(), nullable=True),
+        sa.Column("photo_file_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("last_signed_in_at", sa.DateTime(timezone=True), nullable=True),
@@ -328,6 +329,7 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_users_brokerage_id")),
         sa.ForeignKeyConstraint(["office_id"], ["offices.id"], name=op.f("fk_users_office_id")),
+        sa.ForeignKeyConstraint(["photo_file_id"], ["stored_files.id"], name=op.f("fk_users_photo_file_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
@@ -335,6 +337,29 @@ def upgrade() -> None:
         op.f("ix_users_brokerage_id_name_id"), "users", ["brokerage_id", "name", "id"], unique=False
     )
     op.create_index(op.f("ix_users_office_id"), "users", ["office_id"], unique=False)
+    op.create_index(op.f("ix_users_photo_file_id"), "users", ["photo_file_id"], unique=False)
+    op.create_table(
+        "account_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("invitation", "password_reset", name="accountlinkpurpose", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_account_links_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_account_links_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_account_links_token_hash")),
+    )
+    op.create_index(op.f("ix_account_links_user_id"), "account_links", ["user_id"], unique=False)
     op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
