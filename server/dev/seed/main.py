@@ -3,12 +3,14 @@
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
+from dev.seed.deadlines import seed_deadlines
 from dev.seed.transactions import seed_transactions
 
 
 def add_sample_data(context: SeedContext) -> None:
     """Seed each domain, in the order of the import rules."""
     seed_transactions(context)
+    seed_deadlines(context)
     seed_buyer_agreements(context)
 
 
