@@ -55,7 +55,8 @@ function listAppProcesses() {
     { name: 'phone', command: `expo start --port ${ports.expo}`, raw: true },
     {
       name: 'preview',
-      command: `expo start dev/preview --web --port ${ports.preview}`,
+      cwd: 'dev/preview',
+      command: `expo start --web --port ${ports.preview}`,
       env: { BROWSER: 'none' },
     },
   ];

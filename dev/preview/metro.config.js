@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const repositoryRoot = path.resolve(__dirname, '../..');
+config.watchFolders = ['src', 'node_modules'].map((directory) => path.join(repositoryRoot, directory));
+
+module.exports = config;

@@ -1,0 +1,4 @@
+export * from './app';
+export * from './brokerages';
+export * from './mail';
+export * from './screenshots';

@@ -1,0 +1,1 @@
+export { OfficeScreen } from './screens/OfficeScreen';

@@ -1,0 +1,11 @@
+import type { z } from 'zod';
+
+/** Returns `null` when `text` is absent, is not JSON or does not match `schema`. */
+export function parseStoredJson<Value>(schema: z.ZodType<Value>, text: string | null): Value | null {
+  if (text === null) return null;
+  try {
+    return schema.safeParse(JSON.parse(text)).data ?? null;
+  } catch {
+    return null;
+  }
+}
