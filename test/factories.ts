@@ -15,6 +15,7 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
     brokerage: {
       id: 'brokerage-1',
       name: 'Northlake Realty',
+      ssoEnforced: false,
       features: { commissions: true, vendors: true, emergencyContacts: false, resources: true },
     },
     office: {
