@@ -50,6 +50,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
         app.cli.add_command(module.command_group)
     _import_domain_modules("models")
     _import_domain_modules("tasks")
+    _import_domain_modules("signature_subject")
 
     app.extensions["celery"] = create_celery(app, settings)
     init_realtime(app, settings)

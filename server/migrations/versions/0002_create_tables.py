@@ -981,6 +981,99 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_parties_transaction_id"), "parties", ["transaction_id"], unique=False)
     op.create_table(
+        "signature_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "document",
+                "offer",
+                "buyer_agreement",
+                "amendment",
+                name="subjecttype",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "finalizing",
+                "completed",
+                "declined",
+                "voided",
+                name="signaturerequeststatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_file_id", sa.Uuid(), nullable=False),
+        sa.Column("signed_file_id", sa.Uuid(), nullable=True),
+        sa.Column("is_signed_elsewhere", sa.Boolean(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_signature_requests_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_signature_requests_requester_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["signed_file_id"], ["stored_files.id"], name=op.f("fk_signature_requests_signed_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_file_id"], ["stored_files.id"], name=op.f("fk_signature_requests_source_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_signature_requests_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signature_requests")),
+    )
+    op.create_index(
+        op.f("ix_signature_requests_signed_file_id"), "signature_requests", ["signed_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_signature_requests_source_file_id"), "signature_requests", ["source_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_signature_requests_subject_id"),
+        "signature_requests",
+        ["subject_id"],
+        unique=True,
+        postgresql_where="status IN ('open', 'finalizing')",
+    )
+    op.create_index(
+        op.f("ix_signature_requests_subject_id_sequence_number"),
+        "signature_requests",
+        ["subject_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signature_requests_transaction_id"), "signature_requests", ["transaction_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_signature_requests_updated_at"),
+        "signature_requests",
+        ["updated_at"],
+        unique=False,
+        postgresql_where="status = 'finalizing'",
+    )
+    op.create_table(
         "transaction_activities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1082,6 +1175,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_utilities")),
     )
     op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)
+    op.create_table(
+        "signers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("buyer", "seller", "agent", "other", name="signerrole", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum("in_person", "link", name="signingmethod", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "signed", "declined", name="signerstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("position_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("link_token_hash", sa.Text(), nullable=True),
+        sa.Column("encrypted_link_token", sa.Text(), nullable=True),
+        sa.Column("link_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("link_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ip_address", sa.Text(), nullable=True),
+        sa.Column("host_name", sa.Text(), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("signature_mark", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("initials_mark", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_signers_brokerage_id")),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["signature_requests.id"], name=op.f("fk_signers_request_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signers")),
+        sa.UniqueConstraint("link_token_hash", name=op.f("uq_signers_link_token_hash")),
+    )
+    op.create_index(op.f("ix_signers_request_id"), "signers", ["request_id"], unique=False)
     op.create_table(
         "time_of_sale_items",
         sa.Column("id", sa.Uuid(), nullable=False),
