@@ -3,13 +3,20 @@
 from uuid import UUID, uuid4
 
 from flask import Blueprint, request
+from sqlalchemy import update
 
 from dev.seed.brokerages import PASSWORD, create_brokerage
 from dev.seed.main import add_sample_data
+from dev.seed.sso import seed_sso
+from dormer.auth.fresh_sign_in import FRESH_SIGN_IN_WINDOW
+from dormer.auth.models import LoginSession
 from dormer.auth.sessions import start_login_session
 from dormer.brokerages.models import Brokerage
+from dormer.brokerages.service import set_subscription
 from dormer.core.api import allow_anonymous
+from dormer.core.clock import get_now
 from dormer.core.database import db
+from dormer.sso.models import SsoProtocol
 from dormer.users.models import User
 
 blueprint = Blueprint("e2e", __name__, url_prefix="/dev")
@@ -49,5 +56,22 @@ def create_test_brokerage() -> dict[str, object]:
 @blueprint.delete("/brokerages/<uuid:brokerage_id>/subscription")
 @allow_anonymous
 def end_subscription(brokerage_id: UUID) -> dict[str, object]:
-    db.session.get_one(Brokerage, brokerage_id).subscription_active = False
+    set_subscription(db.session.get_one(Brokerage, brokerage_id), is_active=False)
+    return {}
+
+
+@blueprint.put("/brokerages/<uuid:brokerage_id>/sso/<protocol>")
+@allow_anonymous
+def enforce_sso(brokerage_id: UUID, protocol: str) -> dict[str, object]:
+    seed_sso(db.session.get_one(Brokerage, brokerage_id), SsoProtocol(protocol))
+    return {}
+
+
+@blueprint.delete("/users/<uuid:user_id>/fresh-sign-in")
+@allow_anonymous
+def expire_fresh_sign_in(user_id: UUID) -> dict[str, object]:
+    authenticated_at = get_now() - FRESH_SIGN_IN_WINDOW
+    db.session.execute(
+        update(LoginSession).filter_by(user_id=user_id).values(authenticated_at=authenticated_at)
+    )
     return {}

@@ -4,7 +4,9 @@ from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
 from dev.seed.deadlines import seed_deadlines
+from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
+from dormer.sso.models import SsoProtocol
 
 
 def add_sample_data(context: SeedContext) -> None:
@@ -18,3 +20,5 @@ def seed_development_data() -> None:
     add_sample_data(create_brokerage("Northlake Realty", PRIMARY_DOMAIN))
     add_sample_data(create_brokerage("Riverbend Homes", "riverbend.example"))
     create_brokerage("Prairie Key Realty", "prairiekey.example", subscription_active=False)
+    for protocol in SsoProtocol:
+        seed_sso(create_brokerage("Harborview Realty", f"{protocol}.example").brokerage, protocol)

@@ -129,6 +129,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_offices_brokerage_id_name"), "offices", ["brokerage_id", "name"], unique=False)
     op.create_table(
+        "sso_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "protocol",
+            sa.Enum("oidc", "oauth2", "saml", name="ssoprotocol", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("encrypted_client_secret", sa.Text(), nullable=True),
+        sa.Column("issuer_url", sa.Text(), nullable=True),
+        sa.Column("authorization_url", sa.Text(), nullable=True),
+        sa.Column("token_url", sa.Text(), nullable=True),
+        sa.Column("userinfo_url", sa.Text(), nullable=True),
+        sa.Column("scope", sa.Text(), nullable=True),
+        sa.Column("subject_field", sa.Text(), nullable=True),
+        sa.Column("email_field", sa.Text(), nullable=True),
+        sa.Column("metadata_url", sa.Text(), nullable=True),
+        sa.Column("metadata_xml", sa.Text(), nullable=True),
+        sa.Column("tested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_sso_connections_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_connections")),
+        sa.UniqueConstraint("brokerage_id", name=op.f("uq_sso_connections_brokerage_id")),
+    )
+    op.create_table(
         "stored_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -698,6 +730,57 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_codes")),
     )
     op.create_index(op.f("ix_recovery_codes_user_id"), "recovery_codes", ["user_id"], unique=False)
+    op.create_table(
+        "sso_flows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("app_redirect_uri", sa.Text(), nullable=False),
+        sa.Column("app_code_challenge", sa.Text(), nullable=False),
+        sa.Column("provider_code_verifier", sa.Text(), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("tester_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_sso_flows_brokerage_id")),
+        sa.ForeignKeyConstraint(["tester_id"], ["users.id"], name=op.f("fk_sso_flows_tester_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_flows")),
+    )
+    op.create_index(op.f("ix_sso_flows_expires_at"), "sso_flows", ["expires_at"], unique=False)
+    op.create_table(
+        "sso_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("app_code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_sso_grants_brokerage_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sso_grants_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_grants")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_sso_grants_code_hash")),
+    )
+    op.create_table(
+        "sso_identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_sso_identities_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sso_identities_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sso_identities")),
+        sa.UniqueConstraint(
+            "brokerage_id", "issuer", "subject", name=op.f("uq_sso_identities_brokerage_id_issuer_subject")
+        ),
+        sa.UniqueConstraint("user_id", "issuer", name=op.f("uq_sso_identities_user_id_issuer")),
+    )
     op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -63,6 +63,22 @@ def test_short_password_is_refused(client):
     assert response.json["fields"] == {"password": "Use at least 12 characters."}
 
 
+@pytest.mark.parametrize("password", ["password123456", "qwertyuiopasdf", "northlakerealty"])
+def test_guessable_password_is_refused(client, password):
+    assert (
+        "too easy to guess"
+        in client.put("/auth/password", json={"password": password}).json["fields"]["password"]
+    )
+
+
+def test_long_password_is_kept_whole(client, anonymous_client, agent):
+    password = NEW_PASSWORD * 5
+    client.put("/auth/password", json={"password": password})
+
+    assert post_password(anonymous_client, agent.email, password[:-1]).status_code == 401
+    assert post_password(anonymous_client, agent.email, password).status_code == 200
+
+
 def test_reset_request_does_not_reveal_an_account(request_reset):
     assert [request_reset().status_code, request_reset("nobody@northlake.example").status_code] == [204, 204]
 
