@@ -37,6 +37,16 @@ def upgrade() -> None:
         op.f("ix_login_throttles_window_ends_at"), "login_throttles", ["window_ends_at"], unique=False
     )
     op.create_table(
+        "street_addresses",
+        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("house_number", "search_text", name=op.f("pk_street_addresses")),
+    )
+    op.create_table(
         "document_rule_sets",
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
         sa.Column("rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),

@@ -24,6 +24,7 @@ ResoRecord = Mapping[str, object]
 STREET_FIELDS = ("StreetNumber", "StreetDirPrefix", "StreetName", "StreetSuffix", "StreetDirSuffix")
 AGENT_PHONE_FIELDS = ("ListAgentDirectPhone", "ListAgentMobilePhone", "ListAgentOfficePhone")
 DOCUMENT_CATEGORIES = ("Document", "Floor Plan")
+UNIT_DESIGNATOR = r"(?:#|unit\b|apt\b\.?)"
 WELL_PATTERN = re.compile(r"\bwell\b", re.IGNORECASE)
 SEPTIC_PATTERN = re.compile(r"\b(septic|mound|cesspool|holding tank)\b", re.IGNORECASE)
 PUBLIC_SYSTEM_PATTERN = re.compile(r"\b(public|city|municipal)\b", re.IGNORECASE)
@@ -112,22 +113,27 @@ def _detect_private_system(values: list[str], private_pattern: re.Pattern[str]) 
 
 
 def _parse_street_line(record: ResoRecord) -> str | None:
+    unit = re.sub(rf"(?i)^{UNIT_DESIGNATOR}\s*", "", parse_text(record.get("UnitNumber")) or "")
     if parse_text(record.get("StreetNumber")) and parse_text(record.get("StreetName")):
         street = " ".join(part for name in STREET_FIELDS if (part := parse_text(record.get(name))))
     else:
         street = _remove_locality(parse_text(record.get("UnparsedAddress")) or "", record)
-    unit = re.sub(r"(?i)^(#|unit\b|apt\b\.?)\s*", "", parse_text(record.get("UnitNumber")) or "")
-    if street and unit and unit not in re.split(r"[\s#]+", street)[1:]:
-        return f"{street} #{unit}"
-    return street or None
+        if unit:
+            street = re.sub(rf"(?i)[,\s]+(?:{UNIT_DESIGNATOR}\s*)?{re.escape(unit)}$", "", street)
+    if not street:
+        return None
+    return f"{street} #{unit}" if unit else street
 
 
 def _remove_locality(unparsed_address: str, record: ResoRecord) -> str:
     """`UnparsedAddress` is the street line in some feeds and the whole address in others."""
-    city = re.escape(parse_text(record.get("City")) or "")
-    state_and_zip = r"[,\s]+(?:[A-Z]{2}[,\s]+)?\d{5}(?:-\d{4})?(?:[,\s]+USA?)?"
-    locality = rf"(?:[,\s]+{city})?{state_and_zip}$|,\s*{city}(?:[,\s]+[A-Z]{{2}})?$"
-    return re.sub(locality, "", unparsed_address, flags=re.IGNORECASE)
+    city, state, postal_code = (
+        re.escape(parse_text(record.get(name)) or "") for name in ("City", "StateOrProvince", "PostalCode")
+    )
+    zip_part = rf"[,\s]+{postal_code[:5]}(?:-\d{{4}})?(?:[,\s]+USA?)?"
+    # The state counts only after the city, because CT and NE also end street lines.
+    locality = rf"(?:[,\s]+{city}(?:[,\s]+{state})?)?(?:{zip_part})?$"
+    return re.sub(locality, "", unparsed_address, count=1, flags=re.IGNORECASE)
 
 
 def _parse_bathroom_count(record: ResoRecord) -> int | None:

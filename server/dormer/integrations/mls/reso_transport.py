@@ -96,9 +96,11 @@ class ResoTransport:
             _require_success(response)
         try:
             body = response.json()
-            token = str(body["access_token"])
-        except (ValueError, KeyError, TypeError) as error:
-            raise MlsError(MlsFailure.TOKEN_ENDPOINT_INVALID, "token_url sent no access_token") from error
+            token = body["access_token"]
+        except (ValueError, KeyError, TypeError):
+            token = None
+        if not isinstance(token, str):
+            raise MlsError(MlsFailure.TOKEN_ENDPOINT_INVALID, "token_url sent no access_token")
         lifetime_seconds = parse_integer(body.get("expires_in")) or DEFAULT_TOKEN_LIFETIME_SECONDS
         return _AccessToken(token, time.monotonic() + lifetime_seconds - TOKEN_EXPIRY_MARGIN_SECONDS)
 

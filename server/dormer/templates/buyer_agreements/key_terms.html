@@ -13,7 +13,7 @@
   {{ fact_row("Search area", agreement.search_area) }}
   {{ fact_row("Starts", agreement.starts_on | date) }}
   {{ fact_row("Ends", agreement.expires_on | date ~ " at 11:59 PM") }}
-  {{ fact_row("Protection period", "Days after the end: " ~ agreement.protection_day_count if agreement.protection_day_count else "None") }}
+  {{ fact_row("Protection period", agreement.protection_day_count ~ "-day period after the end" if agreement.protection_day_count else "None") }}
 </table>
 
 <div class="notice">
