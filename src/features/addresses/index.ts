@@ -1,0 +1,2 @@
+export { AddressField } from './components/AddressField';
+export { PostalCodeField, StateField } from './components/LocalityFields';

@@ -1,0 +1,60 @@
+import type { Listing, MlsConnection } from '@/api/generated/api.schemas';
+
+export function buildListing(overrides: Partial<Listing> = {}): Listing {
+  return {
+    id: 'listing-1',
+    mlsNumber: '6412087',
+    mlsName: 'Lakes MLS',
+    fetchedAt: '2027-01-11T16:00:00+00:00',
+    status: 'active',
+    address: '218 Orchard Street',
+    city: 'Minneapolis',
+    stateCode: 'MN',
+    postalCode: '55408',
+    county: 'Hennepin',
+    latitude: null,
+    longitude: null,
+    listPriceCents: 485_000_00,
+    parcelNumber: null,
+    legalDescription: null,
+    inclusions: null,
+    exclusions: null,
+    ownerName: null,
+    listingTerms: [],
+    propertySubType: null,
+    yearBuilt: 1926,
+    hasHoa: false,
+    hasWell: false,
+    hasSeptic: false,
+    bedroomCount: 3,
+    bathroomCount: 2,
+    livingAreaSquareFeet: null,
+    daysOnMarket: 9,
+    onMarketOn: null,
+    listAgentName: null,
+    listAgentEmail: null,
+    listAgentPhone: null,
+    listAgentLicenseNumber: null,
+    listOfficeName: null,
+    hasPhoto: false,
+    documents: [],
+    ...overrides,
+  };
+}
+
+export function buildMlsConnection(overrides: Partial<MlsConnection> = {}): MlsConnection {
+  return {
+    id: 'connection-1',
+    name: 'Lakes MLS',
+    vendor: 'standard',
+    baseUrl: 'https://api.mls.example/odata',
+    tokenUrl: null,
+    clientId: null,
+    originatingSystemName: null,
+    listingIdPrefix: null,
+    testedAt: null,
+    testFailure: null,
+    memberCount: 9,
+    ...overrides,
+  };
+}
