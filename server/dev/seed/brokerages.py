@@ -7,6 +7,7 @@ from dev.seed.listings import connect_development_mls
 from dormer.auth.passwords import hash_password
 from dormer.brokerages.models import Brokerage, EmailDomain, Office
 from dormer.core.database import insert_record
+from dormer.offers.approvals import approve_agreement
 from dormer.users.models import Role, User
 
 PRIMARY_DOMAIN = "northlake.example"
@@ -78,6 +79,7 @@ def create_brokerage(name: str, domain: str, *, subscription_active: bool = True
         ],
     )
     connect_development_mls(context)
+    approve_agreement(context.admin)
     return context
 
 

@@ -1,5 +1,6 @@
 """The terms of an offer. A draft may leave any of them empty; `compliance` decides what is missing."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from enum import StrEnum
@@ -259,6 +260,14 @@ def list_applicable_contingencies(terms: OfferTerms) -> list[ContingencyKind]:
     return [kind for kind in ContingencyKind if conditions.get(kind, True)]
 
 
+def list_waived_contingencies(terms: OfferTerms) -> list[ContingencyKind]:
+    return [
+        kind
+        for kind in list_applicable_contingencies(terms)
+        if get_contingency(terms, kind).choice == ContingencyChoice.WAIVED
+    ]
+
+
 def get_contingency_day_counts(terms: OfferTerms) -> dict[ContingencyKind, int]:
     """Return the days after acceptance of each contingency that applies and is included."""
     contingencies = {kind: get_contingency(terms, kind) for kind in list_applicable_contingencies(terms)}
@@ -267,3 +276,8 @@ def get_contingency_day_counts(terms: OfferTerms) -> dict[ContingencyKind, int]:
         for kind, contingency in contingencies.items()
         if contingency.choice == ContingencyChoice.INCLUDED and contingency.day_count
     }
+
+
+def normalize_names(names: Iterable[str]) -> set[str]:
+    """Return the non-blank `names` in a form that ignores case and spacing, for matching people."""
+    return {" ".join(name.casefold().split()) for name in names if name.strip()}

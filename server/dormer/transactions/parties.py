@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict
 
+from blinker import Signal
 from sqlalchemy import func, select
 
 from dormer.core.database import db, insert_record
@@ -15,6 +16,9 @@ from dormer.users.models import User
 MAX_EARLIER_CONTACT_COUNT = 25
 # Rows read to find that many distinct contacts: one lender appears on many transactions.
 EARLIER_CONTACT_SCAN_LIMIT = 100
+
+# Sent with the party and its `previous_name`, for the domains above this one.
+party_renamed = Signal()
 
 ROLE_LABELS = {
     PartyRole.BUYER: "buyer",
@@ -58,7 +62,8 @@ def add_party_if_missing(transaction: Transaction, actor: User, party_input: Par
 
 
 def update_party(party: Party, actor: User, party_input: PartyInput) -> Party:
-    is_renamed = party.name != party_input.name
+    previous_name = party.name
+    is_renamed = previous_name != party_input.name
     summary = f"Renamed {party.name} to {party_input.name}" if is_renamed else f"Edited {party.name}"
     party.role = party_input.role
     party.name = party_input.name
@@ -67,6 +72,8 @@ def update_party(party: Party, actor: User, party_input: PartyInput) -> Party:
     party.phone = party_input.phone
     if db.session.is_modified(party):
         record_activity(db.session.get_one(Transaction, party.transaction_id), actor, summary)
+    if is_renamed:
+        party_renamed.send(party, previous_name=previous_name)
     return party
 
 

@@ -345,6 +345,23 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "office_offer_defaults",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("defaults_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_office_offer_defaults_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["offices.id"], name=op.f("fk_office_offer_defaults_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office_offer_defaults")),
+        sa.UniqueConstraint("office_id", name=op.f("uq_office_offer_defaults_office_id")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -402,6 +419,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_account_links_token_hash")),
     )
     op.create_index(op.f("ix_account_links_user_id"), "account_links", ["user_id"], unique=False)
+    op.create_table(
+        "agreement_approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("wording_version", sa.Integer(), nullable=False),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["approved_by_id"], ["users.id"], name=op.f("fk_agreement_approvals_approved_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_agreement_approvals_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agreement_approvals")),
+        sa.UniqueConstraint(
+            "brokerage_id",
+            "wording_version",
+            name=op.f("uq_agreement_approvals_brokerage_id_wording_version"),
+        ),
+    )
     op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -888,6 +926,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "contract_terms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_contract_terms_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_contract_terms_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_terms")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_contract_terms_transaction_id")),
+    )
+    op.create_table(
         "deadlines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -974,6 +1032,86 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_deadlines_transaction_id_due_at"), "deadlines", ["transaction_id", "due_at"], unique=False
     )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "generated",
+                "sent",
+                "countered",
+                "accepted",
+                "rejected",
+                "withdrawn",
+                "expired",
+                "terminated",
+                name="offerstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("draft_revision", sa.Integer(), nullable=False),
+        sa.Column("prefill_buyer_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("synced_party_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("mls_number", sa.Text(), nullable=True),
+        sa.Column(
+            "mls_check_status",
+            sa.Enum(
+                "checked",
+                "no_mls_number",
+                "not_found",
+                "not_connected",
+                "unavailable",
+                name="mlscheckstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("listing_terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expiry_reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_version_number", sa.Integer(), nullable=True),
+        sa.Column("accepted_on", sa.Date(), nullable=True),
+        sa.Column("terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_offers_brokerage_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_offers_listing_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_offers_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_offers_transaction_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(
+        op.f("ix_offers_brokerage_id_created_at_id"),
+        "offers",
+        ["brokerage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_offers_expires_at"),
+        "offers",
+        ["expires_at"],
+        unique=False,
+        postgresql_where="status IN ('sent', 'countered')",
+    )
+    op.create_index(op.f("ix_offers_listing_id"), "offers", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_offers_owner_id_created_at_id"), "offers", ["owner_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_offers_transaction_id"), "offers", ["transaction_id"], unique=False)
     op.create_table(
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1268,6 +1406,125 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_utilities")),
     )
     op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)
+    op.create_table(
+        "offer_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "mls", "rule", "agent", "built_in", name="offerdocumentsource", native_enum=False, length=60
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.Column("is_applicable", sa.Boolean(), nullable=False),
+        sa.Column("is_buyer_document", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("is_pending_upload", sa.Boolean(), nullable=False),
+        sa.Column("mls_file_id", sa.Uuid(), nullable=True),
+        sa.Column("mls_read_error", sa.Text(), nullable=True),
+        sa.Column("uploaded_file_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_offer_documents_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mls_file_id"], ["stored_files.id"], name=op.f("fk_offer_documents_mls_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_offer_documents_offer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_file_id"], ["stored_files.id"], name=op.f("fk_offer_documents_uploaded_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer_documents")),
+        sa.UniqueConstraint("offer_id", "key", name=op.f("uq_offer_documents_offer_id_key")),
+    )
+    op.create_index(op.f("ix_offer_documents_mls_file_id"), "offer_documents", ["mls_file_id"], unique=False)
+    op.create_index(
+        op.f("ix_offer_documents_uploaded_file_id"), "offer_documents", ["uploaded_file_id"], unique=False
+    )
+    op.create_table(
+        "offer_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "author_side",
+            sa.Enum("buyer", "seller", name="offerside", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("documents_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("acknowledged_warnings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "packet_status",
+            sa.Enum("pending", "ready", "failed", name="packetstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("is_summary", sa.Boolean(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("signer_positions_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("signed_file_id", sa.Uuid(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("executed_file_id", sa.Uuid(), nullable=True),
+        sa.Column("exchanged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recipient_email", sa.Text(), nullable=True),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=True),
+        sa.Column("terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_offer_versions_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_offer_versions_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["executed_file_id"], ["stored_files.id"], name=op.f("fk_offer_versions_executed_file_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_offer_versions_file_id")),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_offer_versions_offer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_offer_versions_outbox_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["signed_file_id"], ["stored_files.id"], name=op.f("fk_offer_versions_signed_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offer_versions")),
+        sa.UniqueConstraint("offer_id", "number", name=op.f("uq_offer_versions_offer_id_number")),
+    )
+    op.create_index(
+        op.f("ix_offer_versions_created_at"),
+        "offer_versions",
+        ["created_at"],
+        unique=False,
+        postgresql_where="packet_status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_offer_versions_executed_file_id"), "offer_versions", ["executed_file_id"], unique=False
+    )
+    op.create_index(op.f("ix_offer_versions_file_id"), "offer_versions", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_offer_versions_outbox_message_id"), "offer_versions", ["outbox_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_offer_versions_signed_file_id"), "offer_versions", ["signed_file_id"], unique=False
+    )
     op.create_table(
         "signers",
         sa.Column("id", sa.Uuid(), nullable=False),

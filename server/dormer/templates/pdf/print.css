@@ -24,6 +24,11 @@
 @page landscape {
   size: Letter landscape;
 }
+@page unnumbered {
+  @bottom-right {
+    content: none;
+  }
+}
 
 html {
   font: 9.5pt/1.45 Inter, sans-serif;
@@ -35,6 +40,9 @@ body {
 }
 body.landscape {
   page: landscape;
+}
+body.unnumbered {
+  page: unnumbered;
 }
 .footer-text {
   string-set: footer-text content();
