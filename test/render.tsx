@@ -7,6 +7,7 @@ import { currentUserQueryOptions } from '@/api/currentUser';
 import type { CurrentUser } from '@/api/generated/api.schemas';
 import { useLoginStore } from '@/api/login';
 import { createQueryClient } from '@/api/queryClient';
+import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
 
 import { buildCurrentUser } from './factories';
 
@@ -32,6 +33,10 @@ export function renderScreen(
   }
   return {
     queryClient,
-    ...render(<QueryClientProvider client={queryClient}>{element}</QueryClientProvider>),
+    ...render(
+      <QueryClientProvider client={queryClient}>
+        {user ? <MutationQueueProvider userId={user.id}>{element}</MutationQueueProvider> : element}
+      </QueryClientProvider>,
+    ),
   };
 }

@@ -1,1 +1,1 @@
-export { OfficeScreen as default } from '@/features/office';
+export { HomeScreen as default } from '@/features/home';

@@ -6,6 +6,8 @@ import { useLoginStore } from '@/api/login';
 import { useSocketConnection } from '@/api/socket';
 import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
+import { useDeadlineSync } from '@/features/deadlines';
+import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
 import { UserQueryProvider } from '@/offline/UserQueryProvider';
 
 import { useStackOptions } from '../hooks/useStackOptions';
@@ -17,7 +19,9 @@ export function SignedInLayout() {
   if (isSubscriptionInactive) return <InactiveSubscriptionScreen />;
   return (
     <UserQueryProvider key={userId} userId={userId}>
-      <CurrentUserGate />
+      <MutationQueueProvider userId={userId}>
+        <CurrentUserGate />
+      </MutationQueueProvider>
     </UserQueryProvider>
   );
 }
@@ -36,6 +40,7 @@ function CurrentUserGate() {
 function SignedInStack() {
   const stackOptions = useStackOptions();
   useSocketConnection();
+  useDeadlineSync();
   return (
     <Stack screenOptions={stackOptions}>
       <Stack.Screen name="(tabs)" />

@@ -1,0 +1,15 @@
+export { AddDeadlineButton } from './components/AddDeadlineButton';
+export { AgendaRow } from './components/AgendaRow';
+export { DeadlinesTab } from './components/DeadlinesTab';
+export { InAppReminders } from './components/InAppReminders';
+export { TimelinePreviewList } from './components/TimelinePreviewList';
+export { type DueStatus, getDueStatus } from './deadlineText';
+export {
+  transactionDeadlinesQueryOptions,
+  useOpenDeadlines,
+  useTransactionDeadlines,
+} from './hooks/deadlineQueries';
+export { useDeadlineSync } from './hooks/useDeadlineSync';
+export { refreshRemindersInBackground } from './reminders';
+export { AgendaScreen } from './screens/AgendaScreen';
+export { DeadlineScreen } from './screens/DeadlineScreen';
