@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from dormer.addresses.states import MANDATORY_FORM_STATE_NAMES
 from dormer.buyer_agreements.models import BuyerAgreement
+from dormer.buyer_agreements.state_forms import fill_agreement_form, load_agreement_forms
 from dormer.core.phone_numbers import format_phone_number
 from dormer.files.models import PDF_MIME_TYPE
 from dormer.files.pdf_rendering import convert_html_to_pdf, render_html
@@ -32,6 +33,13 @@ def render_agreement_html(agreement: BuyerAgreement) -> str:
 
 def render_buyer_agreement(agreement: BuyerAgreement) -> AgreementPdf:
     """CPU-heavy: call it in the worker."""
+    form_set = load_agreement_forms(agreement)
+    # A form with problems was enabled after these terms were saved, so it does not apply to them.
+    if form_set.forms and not form_set.blocking_problems:
+        filled_form = fill_agreement_form(agreement, form_set)
+        return AgreementPdf(
+            content=filled_form.content, positions=filled_form.signer_positions, is_summary=False
+        )
     rendered_pdf = convert_html_to_pdf(render_agreement_html(agreement))
     return AgreementPdf(
         content=rendered_pdf.content,

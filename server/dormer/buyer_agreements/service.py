@@ -6,6 +6,7 @@ from sqlalchemy import select
 from dormer.buyer_agreements.access import select_visible_buyer_agreements
 from dormer.buyer_agreements.models import BuyerAgreement
 from dormer.buyer_agreements.schemas import BuyerAgreementInput, BuyerAgreementQuery
+from dormer.buyer_agreements.state_forms import resolve_form_answers
 from dormer.core.clock import get_now, get_today
 from dormer.core.database import db, insert_record
 from dormer.core.errors import ConflictError, InvalidFieldsError
@@ -112,3 +113,4 @@ def _apply_terms(agreement: BuyerAgreement, terms: BuyerAgreementInput) -> None:
     agreement.protection_day_count = terms.protection_day_count
     agreement.additional_terms = terms.additional_terms or None
     agreement.form_answers = terms.form_answers
+    resolve_form_answers(agreement)

@@ -240,6 +240,52 @@ def upgrade() -> None:
         op.f("ix_time_of_sale_rules_brokerage_id"), "time_of_sale_rules", ["brokerage_id"], unique=False
     )
     op.create_table(
+        "library_forms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "purchase_contract",
+                "addendum",
+                "buyer_agreement",
+                name="formpurpose",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("applicability_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("edition_key", sa.Text(), nullable=True),
+        sa.Column("assignments_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("printed_term_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("layout_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("preview_file_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_library_forms_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_library_forms_file_id")),
+        sa.ForeignKeyConstraint(
+            ["preview_file_id"], ["stored_files.id"], name=op.f("fk_library_forms_preview_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_library_forms")),
+    )
+    op.create_index(
+        op.f("ix_library_forms_brokerage_id_title_id"),
+        "library_forms",
+        ["brokerage_id", "title", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_library_forms_file_id"), "library_forms", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_library_forms_preview_file_id"), "library_forms", ["preview_file_id"], unique=False
+    )
+    op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -343,6 +389,23 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "office_id", "state_code", name=op.f("uq_office_counting_rules_office_id_state_code")
         ),
+    )
+    op.create_table(
+        "office_form_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_office_form_answers_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["office_id"], ["offices.id"], name=op.f("fk_office_form_answers_office_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office_form_answers")),
+        sa.UniqueConstraint("office_id", name=op.f("uq_office_form_answers_office_id")),
     )
     op.create_table(
         "office_offer_defaults",
