@@ -4,7 +4,10 @@ A request body or query is declared as a dataclass, from which marshmallow-datac
 A response is a `ResponseSchema` where it serializes a model, and a dataclass otherwise.
 """
 
+from collections.abc import Iterator
+from dataclasses import is_dataclass
 from datetime import date, datetime
+from typing import get_args, get_type_hints
 
 import humps
 from marshmallow import Schema, fields
@@ -36,8 +39,26 @@ class ResponseSchema(CamelCaseSchema):
 
 
 def get_request_schema(declaration: type) -> type[Schema]:
-    return declaration if issubclass(declaration, Schema) else class_schema(declaration, RequestSchema)
+    return declaration if issubclass(declaration, Schema) else _derive_schema(declaration, RequestSchema)
 
 
 def get_response_schema(declaration: type) -> type[Schema]:
-    return declaration if issubclass(declaration, Schema) else class_schema(declaration, ResponseSchema)
+    return declaration if issubclass(declaration, Schema) else _derive_schema(declaration, ResponseSchema)
+
+
+def _derive_schema(declaration: type, base_schema: type[Schema]) -> type[Schema]:
+    """Derive the nested dataclasses first, so that marshmallow-dataclass finds them in its cache.
+
+    Otherwise it looks up the second use of one by class name, and can get the other direction's schema.
+    """
+    for field_type in get_type_hints(declaration).values():
+        for nested_declaration in _find_dataclasses(field_type):
+            _derive_schema(nested_declaration, base_schema)
+    return class_schema(declaration, base_schema)
+
+
+def _find_dataclasses(field_type: object) -> Iterator[type]:
+    if isinstance(field_type, type) and is_dataclass(field_type):
+        yield field_type
+    for argument in get_args(field_type):
+        yield from _find_dataclasses(argument)

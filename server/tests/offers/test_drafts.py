@@ -300,3 +300,10 @@ def test_draft_can_be_deleted(client):
     client.delete(f"/offers/{draft['id']}")
 
     assert client.get(f"/offers/{draft['id']}").status_code == 404
+
+
+def test_seller_is_validated_like_a_buyer(client):
+    assert (
+        write_draft(client, sellers=[{"name": "  Harold Jensen "}])["terms"]["sellers"][0]["name"]
+        == "Harold Jensen"
+    )
