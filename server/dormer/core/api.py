@@ -110,7 +110,7 @@ def _resolve_schema_name(schema: type[Schema] | Schema) -> str:
 
 
 def create_api(app: Flask) -> flask_smorest.Api:
-    app.config.update(API_TITLE="Dormer", API_VERSION="1", OPENAPI_VERSION="3.0.3")
+    app.config.update(API_TITLE="Dormer", API_VERSION="1", OPENAPI_VERSION="3.1.0")
     api = flask_smorest.Api()
     api.ERROR_SCHEMA = ErrorSchema
     api.init_app(
