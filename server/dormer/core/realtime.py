@@ -49,6 +49,11 @@ def emit_to_user(user_id: UUID, event_name: str, payload: Mapping[str, str] | No
     run_after_commit(lambda: socketio.emit(event_name, dict(payload or {}), to=get_user_room(user_id)))
 
 
+def emit_to_brokerage(brokerage_id: UUID, event_name: str) -> None:
+    """Send `event_name` to every device of every member, after commit."""
+    run_after_commit(lambda: socketio.emit(event_name, {}, to=get_brokerage_room(brokerage_id)))
+
+
 def end_login_sockets(login_session_id: UUID) -> None:
     """After commit, send `login:ended` to the login's sockets and disconnect them."""
     _disconnect_room(get_login_room(login_session_id))

@@ -10,6 +10,7 @@ class NotificationKind(StrEnum):
     OFFER_UPDATE = "offer_update"
     SIGNATURE_UPDATE = "signature_update"
     DELIVERY_FAILURE = "delivery_failure"
+    WORK_REASSIGNED = "work_reassigned"
 
 
 @dataclass(frozen=True, kw_only=True)

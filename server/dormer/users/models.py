@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ColumnElement, ForeignKey, Index, case, or_
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dormer.brokerages.models import Brokerage, Office
@@ -47,9 +48,19 @@ class User(TenantRecord):
     brokerage: Mapped[Brokerage] = relationship(lazy="joined", innerjoin=True)
     office: Mapped[Office] = relationship(lazy="joined", innerjoin=True)
 
-    @property
+    @hybrid_property
     def status(self) -> MemberStatus:
         if not self.active:
             return MemberStatus.DEACTIVATED
         has_joined = self.password_hash is not None or self.last_signed_in_at is not None
         return MemberStatus.ACTIVE if has_joined else MemberStatus.INVITED
+
+    @status.inplace.expression
+    @classmethod
+    def _select_status(cls) -> ColumnElement[MemberStatus]:
+        has_joined = or_(cls.password_hash.is_not(None), cls.last_signed_in_at.is_not(None))
+        return case(
+            (~cls.active, MemberStatus.DEACTIVATED),
+            (has_joined, MemberStatus.ACTIVE),
+            else_=MemberStatus.INVITED,
+        )

@@ -1,0 +1,1 @@
+BROKERAGE_RECORDS = {"office_id": lambda member: member.office_id}
