@@ -1,14 +1,27 @@
 """An office's overrides of the state presets."""
 
+from dataclasses import asdict
 from uuid import UUID
 
+from holidays.countries.united_states import UnitedStates
 from sqlalchemy import delete, select
 
 from dormer.brokerages.models import Office
 from dormer.core.database import db, insert_record
 from dormer.deadlines.counting_rules import CountingOverride, get_preset_description
 from dormer.deadlines.models import OfficeCountingRule
-from dormer.deadlines.schemas import CountingSettings, OfficeCounting, OfficeRuleInput, StateCounting
+from dormer.deadlines.schemas import (
+    CountingSettings,
+    OfficeCounting,
+    OfficeRuleInput,
+    StateOverride,
+    StatePreset,
+)
+
+STATE_PRESETS = [
+    StatePreset(state_code=state_code, state_name=state_name, description=get_preset_description(state_code))
+    for state_name, state_code in sorted(UnitedStates.subdivisions_aliases.items())
+]
 
 
 def find_office_override(office_id: UUID, state_code: str) -> CountingOverride | None:
@@ -37,24 +50,20 @@ def get_counting_settings(brokerage_id: UUID) -> CountingSettings:
         .where(Office.brokerage_id == brokerage_id)
         .order_by(Office.name, OfficeCountingRule.state_code)
     )
-    overrides_by_office: dict[Office, dict[str, CountingOverride | None]] = {}
+    states_by_office: dict[Office, dict[str, StateOverride]] = {}
     for office, rule in rows:
-        overrides = overrides_by_office.setdefault(office, {office.state_code: None})
-        if rule:
-            overrides[rule.state_code] = _get_override(rule)
-    return CountingSettings(
-        offices=[_describe_office(office, overrides) for office, overrides in overrides_by_office.items()]
-    )
-
-
-def _describe_office(office: Office, overrides: dict[str, CountingOverride | None]) -> OfficeCounting:
-    states = [
-        StateCounting(
-            state_code=state_code, preset_description=get_preset_description(state_code), override=override
+        states = states_by_office.setdefault(
+            office, {office.state_code: StateOverride(state_code=office.state_code)}
         )
-        for state_code, override in overrides.items()
-    ]
-    return OfficeCounting(office_id=office.id, office_name=office.name, states=states)
+        if rule:
+            states[rule.state_code] = StateOverride(state_code=rule.state_code, **asdict(_get_override(rule)))
+    return CountingSettings(
+        presets=STATE_PRESETS,
+        offices=[
+            OfficeCounting(office_id=office.id, office_name=office.name, states=list(states.values()))
+            for office, states in states_by_office.items()
+        ],
+    )
 
 
 def _get_override(rule: OfficeCountingRule) -> CountingOverride:

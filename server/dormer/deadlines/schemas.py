@@ -116,20 +116,26 @@ class OfficeRuleInput(CountingOverride):
 
 
 @dataclass(frozen=True, kw_only=True)
-class StateCounting:
+class StatePreset:
     state_code: str
-    preset_description: str
-    override: CountingOverride | None
+    state_name: str
+    description: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class StateOverride(CountingOverride):
+    state_code: str
 
 
 @dataclass(frozen=True, kw_only=True)
 class OfficeCounting:
     office_id: UUID
     office_name: str
-    # The office's own state, then each other state that it overrides.
-    states: list[StateCounting]
+    # The office's own state, even if nothing is overridden, then each other state that it overrides.
+    states: list[StateOverride]
 
 
 @dataclass(frozen=True, kw_only=True)
 class CountingSettings:
+    presets: list[StatePreset]
     offices: list[OfficeCounting]

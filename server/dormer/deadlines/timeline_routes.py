@@ -2,7 +2,7 @@ from uuid import UUID
 
 from dormer.core.api import ApiBlueprint
 from dormer.deadlines import timeline
-from dormer.deadlines.counting_rules import get_preset_description
+from dormer.deadlines.counting_rules import CountingOverride, get_preset_description
 from dormer.deadlines.office_rules import find_office_override
 from dormer.deadlines.periods import suggest_periods
 from dormer.deadlines.timeline_schemas import ContractDates, TimelineDefaults, TimelineInput, TimelinePreview
@@ -18,7 +18,8 @@ def get_timeline_defaults(transaction_id: UUID) -> TimelineDefaults:
     transaction = get_visible_transaction(get_current_user(), transaction_id)
     return TimelineDefaults(
         preset_description=get_preset_description(transaction.state_code),
-        office_override=find_office_override(transaction.office_id, transaction.state_code),
+        office_override=find_office_override(transaction.office_id, transaction.state_code)
+        or CountingOverride(),
         periods=suggest_periods(transaction),
     )
 

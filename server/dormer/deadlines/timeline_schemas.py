@@ -48,7 +48,7 @@ class PeriodSuggestion:
 @dataclass(frozen=True, kw_only=True)
 class TimelineDefaults:
     preset_description: str
-    office_override: CountingOverride | None
+    office_override: CountingOverride
     periods: list[PeriodSuggestion]
 
 

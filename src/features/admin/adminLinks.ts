@@ -1,3 +1,5 @@
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+
 import type { CurrentUserRole } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
 
@@ -12,4 +14,13 @@ export interface AdminLink {
   roles: CurrentUserRole[];
 }
 
-export const ADMIN_LINKS: AdminLink[] = [];
+export const ADMIN_LINKS: AdminLink[] = [
+  {
+    section: 'Transactions',
+    title: 'Counting rules',
+    description: 'How each office counts contract days',
+    icon: CalendarCog,
+    path: '/admin/counting-rules',
+    roles: ['staff', 'admin'],
+  },
+];

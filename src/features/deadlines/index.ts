@@ -13,3 +13,6 @@ export { useDeadlineSync } from './hooks/useDeadlineSync';
 export { refreshRemindersInBackground } from './reminders';
 export { AgendaScreen } from './screens/AgendaScreen';
 export { DeadlineScreen } from './screens/DeadlineScreen';
+export { CountingRulesScreen } from './screens/CountingRulesScreen';
+export { MoveDatesScreen } from './screens/MoveDatesScreen';
+export { UnderContractScreen } from './screens/UnderContractScreen';

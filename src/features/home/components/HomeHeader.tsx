@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { Avatar, TabHeader, Touchable } from '@/components/ui';
+import { NotificationBell } from '@/features/notifications';
 import { formatDate, getCalendarDate } from '@/lib/dates';
 
 import { getGreeting } from '../homeText';
@@ -14,6 +15,7 @@ export function HomeHeader({ now }: { now: string }) {
       title={getGreeting(now, office.timezone)}
       actions={
         <>
+          <NotificationBell />
           <Touchable aria-label="Profile" onPress={() => router.push('/profile')}>
             <Avatar name={name} />
           </Touchable>

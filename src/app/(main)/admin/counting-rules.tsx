@@ -1,0 +1,1 @@
+export { CountingRulesScreen as default } from '@/features/deadlines';

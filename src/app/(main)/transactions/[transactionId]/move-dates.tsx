@@ -1,0 +1,1 @@
+export { MoveDatesScreen as default } from '@/features/deadlines';

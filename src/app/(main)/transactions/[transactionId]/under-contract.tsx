@@ -1,0 +1,1 @@
+export { UnderContractScreen as default } from '@/features/deadlines';
