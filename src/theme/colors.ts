@@ -22,6 +22,9 @@ export const darkColors = {
   // A document's page and the ink on it, which no theme changes.
   paper: '#FFFFFF',
   ink: '#0F172A',
+  inkAccent: '#0459D6',
+  inkMuted: '#475569',
+  inkFaint: '#CBD5E1',
 };
 
 export type Colors = typeof darkColors;
@@ -49,4 +52,7 @@ export const lightColors: Colors = {
   scrim: 'rgba(15, 23, 42, 0.45)',
   paper: '#FFFFFF',
   ink: '#0F172A',
+  inkAccent: '#0459D6',
+  inkMuted: '#475569',
+  inkFaint: '#CBD5E1',
 };

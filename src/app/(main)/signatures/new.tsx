@@ -1,0 +1,1 @@
+export { RequestSignaturesScreen as default } from '@/features/signatures';

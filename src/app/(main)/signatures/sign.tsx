@@ -1,0 +1,1 @@
+export { SignInPersonScreen as default } from '@/features/signatures';

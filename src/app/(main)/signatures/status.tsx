@@ -1,0 +1,1 @@
+export { SignatureStatusScreen as default } from '@/features/signatures';
