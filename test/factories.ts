@@ -12,6 +12,7 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
     emergencyContactName: null,
     emergencyContactPhone: null,
     mlsMemberId: null,
+    photoFileId: null,
     brokerage: {
       id: 'brokerage-1',
       name: 'Northlake Realty',

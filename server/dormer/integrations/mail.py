@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
+from email.headerregistry import Address
 from typing import Protocol
 
 import flask_mail
@@ -51,7 +52,8 @@ class SmtpMailSender:
         from_address = self._settings.mail_from_address
         message = flask_mail.Message(
             subject=" ".join(email.subject.split()),
-            sender=(" ".join(email.sender_name.split()), from_address),
+            # `Address` quotes the name; Flask-Mail does not, and a comma would split it.
+            sender=str(Address(" ".join(email.sender_name.split()), addr_spec=from_address)),
             recipients=[email.recipient],
             reply_to=email.reply_to,
             body=email.text,

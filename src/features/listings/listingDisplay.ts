@@ -29,7 +29,10 @@ export function getListingPhotoPath(listing: Pick<Listing, 'id' | 'hasPhoto'>): 
   return listing.hasPhoto ? `/listings/${listing.id}/photo` : null;
 }
 
-export function formatListingFacts({ listPriceCents, daysOnMarket }: Listing): string {
+export function formatListingFacts({
+  listPriceCents,
+  daysOnMarket,
+}: Pick<Listing, 'listPriceCents' | 'daysOnMarket'>): string {
   return joinFacts(
     listPriceCents !== null && `Listed at ${formatCents(listPriceCents)}`,
     daysOnMarket !== null && formatCount(daysOnMarket, 'day'),
