@@ -14,6 +14,8 @@ from dormer.core.pagination import Page, paginate
 from dormer.core.search import match_search_terms
 from dormer.files.models import StoredFile
 from dormer.files.service import delete_file_if_unreferenced
+from dormer.signatures.models import SubjectType
+from dormer.signatures.service import void_open_requests
 from dormer.users.models import User
 
 # A longer term is a mistyped year.
@@ -79,6 +81,7 @@ def delete_buyer_agreement(agreement: BuyerAgreement) -> None:
 def _withdraw_pdf(agreement: BuyerAgreement) -> None:
     """Make the unsigned PDF unavailable for signing."""
     agreement.signer_positions_json = []
+    void_open_requests(SubjectType.BUYER_AGREEMENT, agreement.id)
 
 
 def _require_unsigned(agreement: BuyerAgreement) -> None:

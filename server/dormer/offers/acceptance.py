@@ -31,7 +31,7 @@ from dormer.offers.transaction_sync import (
     is_document_outstanding,
     track_pending_document,
 )
-from dormer.offers.version_history import list_acceptable_versions
+from dormer.offers.version_history import list_acceptable_versions, void_signature_requests
 from dormer.transactions.activity import record_activity
 from dormer.transactions.models import Transaction
 from dormer.users.models import User
@@ -66,6 +66,7 @@ def accept_version(version: OfferVersion, actor: User, acceptance: OfferAcceptan
     version.exchanged_at = version.exchanged_at or version.created_at
     for warning in warnings:
         record_activity(transaction, actor, f"Acknowledged at acceptance: {warning.message}")
+    void_signature_requests(offer)
     _file_documents(version, transaction, actor)
     publish_offer_change(offer)
 

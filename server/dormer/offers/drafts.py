@@ -12,6 +12,7 @@ from dormer.offers.draft_schemas import MlsCheckInput, OfferDraftInput
 from dormer.offers.listing_prefill import apply_listing, is_mistyped_number, refresh_listing
 from dormer.offers.models import Offer, OfferStatus
 from dormer.offers.periods import get_office_id, get_state_code
+from dormer.offers.version_history import void_signature_requests
 
 MAX_PARTY_COUNT = 10
 
@@ -90,6 +91,7 @@ def delete_offer(offer: Offer) -> None:
     files = {document.uploaded_file for document in offer.documents} | {
         version.file for version in offer.versions
     }
+    void_signature_requests(offer)
     db.session.delete(offer)
     for stored_file in files:
         if stored_file:

@@ -150,5 +150,6 @@ def end_offer(offer: Offer, actor: User, outcome: OfferOutcome) -> None:
     transaction, status = get_transaction(offer), OfferStatus(outcome.value)
     if offer.status != status:
         offer.status = status
+        history.void_signature_requests(offer)
         record_activity(transaction, actor, OUTCOME_SUMMARIES[outcome])
         publish_offer_change(offer)

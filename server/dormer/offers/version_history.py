@@ -4,6 +4,8 @@ from dormer.core.database import db
 from dormer.core.errors import ConflictError
 from dormer.offers.models import Offer, OfferSide, OfferStatus, OfferVersion, PacketStatus
 from dormer.offers.terms import OfferTerms
+from dormer.signatures.models import SubjectType
+from dormer.signatures.service import void_open_requests
 
 
 def list_ready_versions(offer: Offer) -> list[OfferVersion]:
@@ -67,11 +69,19 @@ def append_version(offer: Offer, version: OfferVersion) -> None:
     """Number `version` and store it, in place of any that failed."""
     if any(existing.packet_status == PacketStatus.PENDING for existing in offer.versions):
         raise ConflictError("packet_pending", f"offer_id={offer.id} has a packet that is being built")
+    void_signature_requests(offer)
     offer.versions = list_ready_versions(offer)
     db.session.flush()
     version.brokerage_id, version.number = offer.brokerage_id, get_next_version_number(offer)
     offer.versions.append(version)
     db.session.flush()
+
+
+def void_signature_requests(offer: Offer) -> None:
+    """End the open signature requests of every version but the accepted one."""
+    for version in offer.versions:
+        if version.number != offer.accepted_version_number:
+            void_open_requests(SubjectType.OFFER, version.id)
 
 
 def find_previous_version(version: OfferVersion) -> OfferVersion | None:

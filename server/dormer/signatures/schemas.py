@@ -4,7 +4,7 @@ from uuid import UUID
 from marshmallow import fields
 from marshmallow.validate import Length
 
-from dormer.core.fields import Email, Name
+from dormer.core.fields import Email
 from dormer.core.schemas import ResponseSchema, get_response_schema
 from dormer.files.schemas import StoredFileSchema
 from dormer.files.signer_positions import SignerPosition, SignerRole
@@ -32,7 +32,7 @@ class SignerInput:
 
     role: SignerRole
     index: int
-    name: Name
+    name: str
     email: Email | None = None
     method: SigningMethod
 

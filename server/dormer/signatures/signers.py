@@ -47,10 +47,10 @@ def _check_signer_choice(subject: SignatureSubject, signer_inputs: list[SignerIn
     chosen_signers = {(signer.role, signer.index, signer.name) for signer in signer_inputs}
     if len(chosen_signers) < len(signer_inputs):
         raise InvalidFieldsError({"signers": "Choose each person once."})
-    if not chosen_signers <= {(signer.role, signer.index, signer.name) for signer in subject.signers}:
+    if not chosen_signers <= {(signer.role, signer.index, signer.name.strip()) for signer in subject.signers}:
         raise ConflictError("signature_subject_changed", "signers differ from the subject's signers")
     for signer in subject.signers:
-        if signer.is_required and (signer.role, signer.index, signer.name) not in chosen_signers:
+        if signer.is_required and (signer.role, signer.index, signer.name.strip()) not in chosen_signers:
             raise InvalidFieldsError({"signers": f"{signer.name} has to sign too."})
 
 

@@ -46,13 +46,10 @@ def read_text_at(content, position):
     """Return the text whose characters are centred inside `position`, a position as the API returns it."""
     with pdfplumber.open(BytesIO(content)) as pdf:
         page = pdf.pages[position["pageNumber"] - 1]
-        return "".join(
-            character["text"]
-            for character in page.chars
-            if 0
-            <= (character["x0"] + character["x1"]) / 2 / page.width - position["left"]
-            <= position["width"]
-            and 0
-            <= (character["top"] + character["bottom"]) / 2 / page.height - position["top"]
-            <= position["height"]
-        )
+
+        def is_inside(character):
+            x = (character["x0"] + character["x1"]) / 2 / page.width - position["left"]
+            y = (character["top"] + character["bottom"]) / 2 / page.height - position["top"]
+            return 0 <= x <= position["width"] and 0 <= y <= position["height"]
+
+        return "".join(character["text"] for character in page.chars if is_inside(character)).strip()
