@@ -1,7 +1,8 @@
 from marshmallow import fields
 
-from dormer.core.schemas import ResponseSchema
+from dormer.core.schemas import ResponseSchema, get_response_schema
 from dormer.deadlines.schemas import DeadlineSchema
+from dormer.offers.schemas import OfferSummary
 
 
 class HomeSchema(ResponseSchema):
@@ -11,3 +12,4 @@ class HomeSchema(ResponseSchema):
     deadlines = fields.List(fields.Nested(DeadlineSchema))
     # True if more deadlines are past due or due today than `deadlines` holds.
     has_more_due_deadlines = fields.Boolean()
+    awaiting_offers = fields.List(fields.Nested(get_response_schema(OfferSummary)))

@@ -8,11 +8,14 @@ from dormer.core.database import db
 from dormer.deadlines.access import select_agenda_deadlines
 from dormer.deadlines.models import Deadline
 from dormer.deadlines.scheduling import get_local_date
+from dormer.offers.overviews import list_awaiting_offers
+from dormer.offers.schemas import OfferSummary
 from dormer.transactions.access import match_visible_transactions
 from dormer.transactions.models import Transaction, TransactionStatus
 from dormer.users.models import User
 
 MAX_DEADLINE_COUNT = 10
+MAX_OFFER_COUNT = 5
 ACTIVE_STATUSES = (TransactionStatus.LISTING, TransactionStatus.UNDER_CONTRACT)
 
 
@@ -23,6 +26,7 @@ class Home:
     under_contract_cents: int
     deadlines: Sequence[Deadline]
     has_more_due_deadlines: bool
+    awaiting_offers: Sequence[OfferSummary]
 
 
 def get_home(user: User) -> Home:
@@ -44,6 +48,7 @@ def get_home(user: User) -> Home:
         under_contract_cents=under_contract_cents,
         deadlines=deadlines,
         has_more_due_deadlines=has_more_due_deadlines,
+        awaiting_offers=list_awaiting_offers(user, MAX_OFFER_COUNT),
     )
 
 

@@ -113,7 +113,7 @@ def describe_terms(terms: OfferTerms, timezone: str) -> list[TermLine]:
     return [
         *_describe_price(terms),
         *_describe_payment(terms),
-        *(_describe_contingency(terms, kind) for kind in ContingencyKind),
+        *(describe_contingency(terms, kind) for kind in ContingencyKind),
         *_describe_dates(terms, timezone),
         *_describe_people(terms),
         *_describe_property(terms.property),
@@ -176,7 +176,7 @@ def _describe_payment(terms: OfferTerms) -> list[TermLine]:
     ]
 
 
-def _describe_contingency(terms: OfferTerms, kind: ContingencyKind) -> TermLine:
+def describe_contingency(terms: OfferTerms, kind: ContingencyKind) -> TermLine:
     contingency = get_contingency(terms, kind)
     text = None
     if kind in list_applicable_contingencies(terms):

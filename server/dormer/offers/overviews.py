@@ -13,7 +13,7 @@ from dormer.offers.access import select_offers, select_visible_offers
 from dormer.offers.buyers import get_buyer_names
 from dormer.offers.changes import TermChange, list_term_changes
 from dormer.offers.contract_terms import find_contract_terms, overlay_transaction
-from dormer.offers.descriptions import describe_financing, describe_terms
+from dormer.offers.descriptions import describe_contingency, describe_financing, describe_terms
 from dormer.offers.drafts import is_deletable, is_editable
 from dormer.offers.models import (
     AWAITING_ANSWER_STATUSES,
@@ -33,9 +33,10 @@ from dormer.offers.schemas import (
     OfferSummary,
     OfferVersionDetail,
 )
-from dormer.offers.terms import OfferTerms, get_contingency_day_counts
+from dormer.offers.terms import OfferTerms, get_contingency_day_counts, list_applicable_contingencies
+from dormer.offers.texas_periods import get_fixed_periods
 from dormer.offers.transaction_sync import list_attached_file_ids
-from dormer.transactions.models import TransactionStatus
+from dormer.transactions.models import Transaction, TransactionStatus
 from dormer.users.models import User
 
 STATUSES_BY_GROUP = {
@@ -53,10 +54,17 @@ def list_offers(user: User, query: OfferQuery) -> Page[OfferSummary]:
         statement = statement.where(Offer.status.in_(STATUSES_BY_GROUP[query.group]))
     if query.transaction_id:
         statement = statement.where(Offer.transaction_id == query.transaction_id)
-    if query.is_own:
-        statement = statement.where(Offer.owner_id == user.id)
     page = paginate(statement, [Offer.created_at, Offer.id], query.cursor, descending=True)
     return Page([summarize_offer(offer) for offer in page.items], page.next_cursor)
+
+
+def list_awaiting_offers(user: User, max_count: int) -> list[OfferSummary]:
+    """Return the offers that await an answer from either side, the soonest to expire first."""
+    statement = select_visible_offers(user).where(
+        Offer.status.in_(AWAITING_ANSWER_STATUSES), Transaction.status == TransactionStatus.LISTING
+    )
+    offers = db.session.scalars(statement.order_by(Offer.expires_at, Offer.id).limit(max_count))
+    return [summarize_offer(offer) for offer in offers]
 
 
 def count_offers(user: User) -> OfferCounts:
@@ -184,6 +192,11 @@ def _describe_version(version: OfferVersion, attached_file_ids: set[UUID]) -> Of
         author_side=version.author_side,
         created_at=version.created_at,
         terms=terms,
+        negotiable_contingencies=[
+            describe_contingency(terms, kind)
+            for kind in list_applicable_contingencies(terms)
+            if kind not in get_fixed_periods(terms)
+        ],
         changes=list_term_changes(previous_version.terms, terms, offer.timezone) if previous_version else [],
         acknowledged_warnings=version.acknowledged_warnings,
         packet_status=version.packet_status,

@@ -29,8 +29,6 @@ class OfferGroup(StrEnum):
 class OfferQuery(PageQuery):
     group: OfferGroup | None = None
     transaction_id: UUID | None = None
-    # Limits an admin's list to their own offers.
-    is_own: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -83,7 +81,9 @@ class OfferVersionDetail:
     author_side: OfferSide
     created_at: datetime
     terms: OfferTerms
-    # Since the version before it.
+    # The contingencies that apply and whose periods a counter can change.
+    negotiable_contingencies: list[TermLine]
+    # Since the version that it answers or revises.
     changes: list[TermChange]
     acknowledged_warnings: list[str]
     packet_status: PacketStatus

@@ -240,3 +240,9 @@ def test_offer_is_hidden_with_its_archived_transaction(client, offer):
     client.delete(f"/transactions/{offer['transactionId']}")
 
     assert client.get(f"/offers/{offer['id']}").status_code == 404
+
+
+def test_home_lists_the_offers_that_await_an_answer(client, offer):
+    write_draft(client)
+
+    assert [item["id"] for item in client.get("/home").json["awaitingOffers"]] == [offer["id"]]

@@ -15,6 +15,7 @@ import {
   SummaryCard,
 } from '@/components/ui';
 import { InAppReminders, useOpenDeadlines } from '@/features/deadlines';
+import { AwaitingOffersSection } from '@/features/offers';
 import { SyncFailureBanner } from '@/features/sync';
 import { formatCents } from '@/lib/money';
 import { useNow } from '@/lib/useNow';
@@ -99,6 +100,7 @@ function Dashboard({ home, deadlines, unsentTransactionCount, now }: DashboardPr
         <Button fill variant="secondary" {...NEW_TRANSACTION_ACTION} />
       </Row>
       <InAppReminders />
+      <AwaitingOffersSection offers={home.awaitingOffers} now={now} />
       <DeadlinesSection deadlines={deadlines} now={now} />
     </>
   );
