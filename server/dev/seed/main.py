@@ -3,6 +3,7 @@
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
+from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
 from dev.seed.forms import seed_forms
 from dev.seed.offers import seed_offers
@@ -18,6 +19,7 @@ def add_sample_data(context: SeedContext) -> None:
     seed_forms(context)
     seed_buyer_agreements(context)
     seed_offers(context)
+    seed_contracts(context)
 
 
 def seed_development_data() -> None:

@@ -991,6 +991,61 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "amendments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("unsigned", "signed", "withdrawn", name="amendmentstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("generated", "uploaded", "summary", name="amendmentsource", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("signed_on", sa.Date(), nullable=True),
+        sa.Column("contract_ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "pdf_status",
+            sa.Enum("pending", "ready", "failed", name="packetstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("signer_positions_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("signer_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("signed_file_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_amendments_brokerage_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_amendments_created_by_id")),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_amendments_file_id")),
+        sa.ForeignKeyConstraint(
+            ["signed_file_id"], ["stored_files.id"], name=op.f("fk_amendments_signed_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_amendments_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amendments")),
+    )
+    op.create_index(
+        op.f("ix_amendments_created_at"),
+        "amendments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("pdf_status = 'pending'"),
+    )
+    op.create_index(op.f("ix_amendments_file_id"), "amendments", ["file_id"], unique=False)
+    op.create_index(op.f("ix_amendments_signed_file_id"), "amendments", ["signed_file_id"], unique=False)
+    op.create_index(op.f("ix_amendments_transaction_id"), "amendments", ["transaction_id"], unique=False)
+    op.create_table(
         "contract_terms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1277,6 +1332,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_parties_transaction_id"), "parties", ["transaction_id"], unique=False)
     op.create_table(
+        "seller_cost_estimates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_fee_basis_points", sa.Integer(), nullable=True),
+        sa.Column("closing_cost_basis_points", sa.Integer(), nullable=True),
+        sa.Column("mortgage_payoff_cents", sa.BigInteger(), nullable=True),
+        sa.Column("other_cost_cents", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_seller_cost_estimates_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_seller_cost_estimates_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_seller_cost_estimates")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_seller_cost_estimates_transaction_id")),
+    )
+    op.create_table(
         "signature_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1472,6 +1550,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)
     op.create_table(
+        "comparison_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "pdf_status",
+            sa.Enum("pending", "ready", "failed", name="packetstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_comparison_exports_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["transaction_documents.id"],
+            name=op.f("fk_comparison_exports_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by_id"], ["users.id"], name=op.f("fk_comparison_exports_requested_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_comparison_exports_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comparison_exports")),
+    )
+    op.create_index(
+        op.f("ix_comparison_exports_created_at"),
+        "comparison_exports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("pdf_status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_comparison_exports_document_id"), "comparison_exports", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_comparison_exports_transaction_id"), "comparison_exports", ["transaction_id"], unique=False
+    )
+    op.create_table(
         "offer_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1591,6 +1716,59 @@ def upgrade() -> None:
         op.f("ix_offer_versions_signed_file_id"), "offer_versions", ["signed_file_id"], unique=False
     )
     op.create_table(
+        "received_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "backup",
+                "rejected",
+                "withdrawn",
+                "terminated",
+                name="receivedofferstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("terms_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_received_offers_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["transaction_documents.id"],
+            name=op.f("fk_received_offers_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_received_offers_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_received_offers")),
+    )
+    op.create_index(op.f("ix_received_offers_document_id"), "received_offers", ["document_id"], unique=False)
+    op.create_index(
+        op.f("ix_received_offers_remind_at"),
+        "received_offers",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_received_offers_transaction_id"), "received_offers", ["transaction_id"], unique=False
+    )
+    op.create_table(
         "signers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1635,6 +1813,67 @@ def upgrade() -> None:
         sa.UniqueConstraint("link_token_hash", name=op.f("uq_signers_link_token_hash")),
     )
     op.create_index(op.f("ix_signers_request_id"), "signers", ["request_id"], unique=False)
+    op.create_table(
+        "terminations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("terminated_on", sa.Date(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "inspection",
+                "financing",
+                "appraisal",
+                "mutual_agreement",
+                "other",
+                name="terminationreason",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "earnest_disposition",
+            sa.Enum(
+                "returned_to_buyer",
+                "paid_to_seller",
+                "split",
+                "disputed",
+                "not_deposited",
+                name="earnestdisposition",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("earnest_cents", sa.BigInteger(), nullable=False),
+        sa.Column("seller_share_cents", sa.BigInteger(), nullable=True),
+        sa.Column("buyer_names", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_terminations_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["transaction_documents.id"],
+            name=op.f("fk_terminations_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_terminations_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_terminations")),
+    )
+    op.create_index(op.f("ix_terminations_document_id"), "terminations", ["document_id"], unique=False)
+    op.create_index(op.f("ix_terminations_transaction_id"), "terminations", ["transaction_id"], unique=False)
     op.create_table(
         "time_of_sale_items",
         sa.Column("id", sa.Uuid(), nullable=False),
