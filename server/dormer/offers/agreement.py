@@ -8,13 +8,16 @@ from dormer.deadlines.counting_rules import END_OF_DAY, CountingRule
 from dormer.deadlines.models import DeadlineType
 from dormer.files.pdf_rendering import convert_html_to_pdf, render_html, render_pdf
 from dormer.files.signer_positions import SignerRole, list_signer_positions
+from dormer.forms.form_sets import FormSet
 from dormer.offers import descriptions
 from dormer.offers.amounts import calculate_amounts
 from dormer.offers.approvals import find_approval
+from dormer.offers.buyers import find_buyer_agreement
 from dormer.offers.clauses import WIRE_FRAUD_NOTICE, find_loan_clause
 from dormer.offers.models import Offer
 from dormer.offers.packet import PacketPart
 from dormer.offers.periods import get_acceptance_day_counts, resolve_counting_rules
+from dormer.offers.state_forms import fill_offer_forms, load_offer_forms
 from dormer.offers.terms import (
     EntityType,
     OfferParty,
@@ -42,13 +45,19 @@ class SignatureLine:
     role_label: str
 
 
-def find_summary_reason(offer: Offer, terms: OfferTerms) -> str | None:
+class FormsChangedError(Exception):
+    pass
+
+
+def find_summary_reason(offer: Offer, terms: OfferTerms, form_set: FormSet) -> str | None:
     """Return why the packet will hold a summary of terms in place of a contract, in the user's words."""
+    if form_set.replaces_built_in_agreement:
+        return None
     state_code = terms.property.state_code
     if state_code in MANDATORY_FORM_STATE_NAMES:
         return (
             f"{MANDATORY_FORM_STATE_NAMES[state_code]} requires its own contract form, and your brokerage "
-            f"hasn’t added it. {SUMMARY_NOTICE}"
+            f"hasn’t added one for this kind of property. {SUMMARY_NOTICE}"
         )
     if find_approval(offer.brokerage_id) is None:
         return f"An admin hasn’t approved the purchase agreement yet. {SUMMARY_NOTICE}"
@@ -56,20 +65,27 @@ def find_summary_reason(offer: Offer, terms: OfferTerms) -> str | None:
 
 
 def render_agreement(offer: Offer, terms: OfferTerms, version_number: int) -> Agreement:
-    if find_summary_reason(offer, terms):
+    """Raise `FormsChangedError` if the form library has changed since `terms` passed review."""
+    form_set = load_offer_forms(offer, terms, find_buyer_agreement(offer, terms))
+    if find_summary_reason(offer, terms, form_set):
         return Agreement([_render_summary(terms, offer.timezone, version_number)], is_summary=True)
+    if form_set.blocking_problems or form_set.resolved_answers != terms.form_answers:
+        raise FormsChangedError(f"the enabled forms no longer match the terms of offer_id={offer.id}")
+    form_parts = fill_offer_forms(form_set, terms)
+    if form_set.replaces_built_in_agreement:
+        return Agreement([*form_parts, _render_notices(terms, version_number, form_set)])
     html = render_agreement_html(terms, offer.timezone, version_number, resolve_counting_rules(offer, terms))
     rendered_pdf = convert_html_to_pdf(html)
-    return Agreement(
-        [PacketPart("Purchase agreement", rendered_pdf.content, list_signer_positions(rendered_pdf))]
+    built_in_part = PacketPart(
+        "Purchase agreement", rendered_pdf.content, list_signer_positions(rendered_pdf)
     )
+    return Agreement([built_in_part, *form_parts])
 
 
 def render_agreement_html(
     terms: OfferTerms, timezone: str, version_number: int, counting_rules: Mapping[DeadlineType, CountingRule]
 ) -> str:
     year_built = terms.property.year_built
-    unnamed_sellers = [OfferParty()] * (MIN_SELLER_SIGNATURE_COUNT - len(terms.sellers))
     return render_html(
         "offers/agreement.html",
         **_build_shared_context(terms, version_number),
@@ -89,10 +105,7 @@ def render_agreement_html(
             for deadline_type, day_count in get_acceptance_day_counts(terms).items()
         },
         counting_rule=_describe_counting_rules(counting_rules),
-        signers=[
-            *_list_signature_lines(SignerRole.BUYER, terms.buyers),
-            *_list_signature_lines(SignerRole.SELLER, terms.sellers + unnamed_sellers),
-        ],
+        signers=_list_all_signature_lines(terms),
     )
 
 
@@ -105,6 +118,16 @@ def _render_summary(terms: OfferTerms, timezone: str, version_number: int) -> Pa
         required_form=f"the {state_name} Real Estate Commission’s form" if state_name else "a contract form",
     )
     return PacketPart("Summary of terms (not a contract)", rendered_pdf.content)
+
+
+def _render_notices(terms: OfferTerms, version_number: int, form_set: FormSet) -> PacketPart:
+    """The forms with ready maps print the FHA and VA clauses themselves. Any other contract may lack them."""
+    needs_loan_clause = find_loan_clause(terms) and not form_set.forms[0].has_ready_map
+    signers = _list_all_signature_lines(terms) if needs_loan_clause else []
+    rendered_pdf = render_pdf(
+        "offers/notices.html", **_build_shared_context(terms, version_number), signers=signers
+    )
+    return PacketPart("Notices", rendered_pdf.content, list_signer_positions(rendered_pdf))
 
 
 def _build_shared_context(terms: OfferTerms, version_number: int) -> dict[str, object]:
@@ -128,6 +151,14 @@ def _describe_counting_rules(rules: Mapping[DeadlineType, CountingRule]) -> str:
     else:
         weekend_rule = "and only the earnest money period extends past a weekend or legal holiday"
     return f"A period ends at {f'{end_time:%I:%M %p}'.removeprefix('0')} on its last day, {weekend_rule}."
+
+
+def _list_all_signature_lines(terms: OfferTerms) -> list[SignatureLine]:
+    unnamed_sellers = [OfferParty()] * (MIN_SELLER_SIGNATURE_COUNT - len(terms.sellers))
+    return [
+        *_list_signature_lines(SignerRole.BUYER, terms.buyers),
+        *_list_signature_lines(SignerRole.SELLER, terms.sellers + unnamed_sellers),
+    ]
 
 
 def _list_signature_lines(role: SignerRole, parties: list[OfferParty]) -> list[SignatureLine]:

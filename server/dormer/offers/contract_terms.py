@@ -11,6 +11,8 @@ from dormer.core.errors import InvalidFieldsError
 from dormer.deadlines import timeline
 from dormer.deadlines.counting_rules import CountingOverride
 from dormer.deadlines.timeline_schemas import TimelineInput, TimelinePreview
+from dormer.forms.timelines import find_counting_override, list_form_periods
+from dormer.offers.form_values import build_period_values
 from dormer.offers.models import ContractTerms
 from dormer.offers.periods import list_timeline_periods
 from dormer.offers.terms import OfferTerms
@@ -95,6 +97,7 @@ def _build_timeline_input(
     return TimelineInput(
         accepted_on=accepted_on,
         close_date=terms.close_date,
-        periods=list_timeline_periods(terms),
-        form_override=form_override,
+        periods=list_timeline_periods(terms)
+        + list_form_periods(build_period_values(terms), terms.form_answers),
+        form_override=form_override or find_counting_override(terms.form_answers),
     )

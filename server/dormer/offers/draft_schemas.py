@@ -6,6 +6,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from dormer.core.fields import Name
+from dormer.forms.schemas import FormQuestionnaire
 from dormer.integrations.mls.client import ListingStatus
 from dormer.listings.schemas import MlsNumber
 from dormer.offers.amounts import OfferAmounts
@@ -178,4 +179,5 @@ class OfferDraft:
     passed_check_labels: list[str]
     # Why the packet will hold a summary of terms in place of a contract.
     summary_reason: str | None
+    form_questionnaire: FormQuestionnaire
     updated_at: datetime

@@ -1,6 +1,7 @@
 """Fixes the draft as a new version, whose packet the worker then builds."""
 
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 from uuid import uuid4
 
 from dormer.core.background import enqueue_after_commit
@@ -13,6 +14,7 @@ from dormer.offers.listing_prefill import refresh_listing
 from dormer.offers.models import Offer, OfferSide, OfferVersion, PacketStatus
 from dormer.offers.packet_tasks import build_packet
 from dormer.offers.review import check_draft
+from dormer.offers.state_forms import load_offer_forms
 from dormer.offers.transaction_sync import sync_transaction, track_pending_document
 from dormer.offers.version_history import append_version
 from dormer.transactions.activity import record_activity
@@ -27,17 +29,20 @@ def generate_version(offer: Offer, actor: User, generation_input: GenerationInpu
         require_status(offer.transaction, TransactionStatus.LISTING)
     acknowledged_codes = generation_input.acknowledged_warning_codes
     agreement = find_buyer_agreement(offer, offer.terms)
-    require_cleared(check_draft(offer, agreement).findings, acknowledged_codes)
+    form_set = load_offer_forms(offer, offer.terms, agreement)
+    require_cleared(check_draft(offer, agreement, form_set).findings, acknowledged_codes)
     if offer.listing:
         refresh_listing(offer)
         sync_documents(offer)
-    findings = check_draft(offer, agreement).findings
+        form_set = load_offer_forms(offer, offer.terms, agreement)
+    findings = check_draft(offer, agreement, form_set).findings
     if any(
         finding.severity == FindingSeverity.ERROR or finding.code not in acknowledged_codes
         for finding in findings
     ):
         return None
 
+    offer.terms = replace(offer.terms, form_answers=form_set.resolved_answers)
     transaction = sync_transaction(offer, actor)
     documents = list_packet_documents(offer)
     version = OfferVersion(

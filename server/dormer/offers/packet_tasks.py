@@ -13,7 +13,7 @@ from dormer.files.models import PDF_MIME_TYPE, StoredFile
 from dormer.files.service import read_file_as_pdf, store_generated_file
 from dormer.files.signer_positions import serialize_positions
 from dormer.offers.access import select_offers
-from dormer.offers.agreement import render_agreement
+from dormer.offers.agreement import FormsChangedError, render_agreement
 from dormer.offers.documents import PACKET_DOCUMENTS_ADAPTER
 from dormer.offers.events import publish_offer_change
 from dormer.offers.models import LOST_STATUSES, Offer, OfferSide, OfferStatus, OfferVersion, PacketStatus
@@ -37,6 +37,11 @@ def build_packet(offer_version_id: UUID) -> None:
     except UnreadablePartError as error:
         version.packet_status = PacketStatus.FAILED
         version.failure_message = f"“{error.title}” couldn’t be read. Upload another copy and generate again."
+    except FormsChangedError:
+        version.packet_status = PacketStatus.FAILED
+        version.failure_message = (
+            "An admin has just changed the forms. Review the offer and generate it again."
+        )
     else:
         version.file = store_generated_file(offer.brokerage_id, packet.content, PDF_MIME_TYPE)
         version.signer_positions_json = serialize_positions(packet.signer_positions)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from dormer.deadlines.counting_rules import CountingRule, resolve_counting_rule
+from dormer.deadlines.counting_rules import CountingOverride, CountingRule, resolve_counting_rule
 from dormer.deadlines.models import DeadlineAnchor, DeadlineType
 from dormer.deadlines.office_rules import find_office_override
 from dormer.deadlines.periods import CLOSING_DISCLOSURE_PERIOD, WALKTHROUGH_PERIOD
@@ -58,13 +58,15 @@ def get_state_code(offer: Offer, terms: OfferTerms) -> str:
     return terms.property.state_code or offer.owner.office.state_code
 
 
-def resolve_counting_rules(offer: Offer, terms: OfferTerms) -> dict[DeadlineType, CountingRule]:
+def resolve_counting_rules(
+    offer: Offer, terms: OfferTerms, form_override: CountingOverride | None = None
+) -> dict[DeadlineType, CountingRule]:
     """Return the rule of each period in `get_acceptance_day_counts(terms)`."""
     state_code = get_state_code(offer, terms)
     office_override = find_office_override(get_office_id(offer), state_code)
     return {
         deadline_type: resolve_counting_rule(
-            state_code, deadline_type, day_count, office_override=office_override
+            state_code, deadline_type, day_count, office_override=office_override, form_override=form_override
         )
         for deadline_type, day_count in get_acceptance_day_counts(terms).items()
     }

@@ -1,5 +1,6 @@
 """Derives what the writer shows from a draft: figures, dates, documents and compliance findings."""
 
+from dataclasses import replace
 from datetime import date
 
 from dormer.buyer_agreements.models import BuyerAgreement
@@ -8,6 +9,9 @@ from dormer.core.database import db
 from dormer.deadlines.business_days import is_weekend_or_holiday
 from dormer.deadlines.calculator import calculate_due_date, describe_non_business_day
 from dormer.deadlines.models import DeadlineType
+from dormer.forms.form_sets import FormSet
+from dormer.forms.schemas import describe_form_set
+from dormer.forms.timelines import find_counting_override
 from dormer.listings.models import Listing
 from dormer.offers import draft_schemas as schemas
 from dormer.offers.agreement import find_summary_reason
@@ -38,6 +42,7 @@ from dormer.offers.periods import (
     get_state_code,
     resolve_counting_rules,
 )
+from dormer.offers.state_forms import load_offer_forms
 from dormer.offers.terms import FinancingType, OfferTerms, list_applicable_contingencies
 from dormer.offers.texas_periods import get_fixed_periods
 from dormer.offers.version_history import get_next_version_number
@@ -64,8 +69,8 @@ def build_context(offer: Offer, terms: OfferTerms, agreement: BuyerAgreement | N
     )
 
 
-def check_draft(offer: Offer, agreement: BuyerAgreement | None) -> ComplianceResult:
-    return run_checks(build_context(offer, offer.terms, agreement))
+def check_draft(offer: Offer, agreement: BuyerAgreement | None, form_set: FormSet) -> ComplianceResult:
+    return run_checks(replace(build_context(offer, offer.terms, agreement), form_set=form_set))
 
 
 def review_draft(offer: Offer) -> schemas.OfferDraft:
@@ -74,8 +79,9 @@ def review_draft(offer: Offer) -> schemas.OfferDraft:
     state_code = get_state_code(offer, terms)
     defaults = get_office_defaults(get_office_id(offer))
     agreement = find_buyer_agreement(offer, terms)
-    compliance = check_draft(offer, agreement)
-    period_ends, fixed_periods = _calculate_period_ends(offer, terms), get_fixed_periods(terms)
+    form_set = load_offer_forms(offer, terms, agreement)
+    compliance = check_draft(offer, agreement, form_set)
+    period_ends, fixed_periods = _calculate_period_ends(offer, terms, form_set), get_fixed_periods(terms)
     return schemas.OfferDraft(
         id=offer.id,
         status=offer.status,
@@ -113,7 +119,8 @@ def review_draft(offer: Offer) -> schemas.OfferDraft:
         documents=_list_document_rows(offer, terms),
         findings=compliance.findings,
         passed_check_labels=compliance.passed_check_labels,
-        summary_reason=find_summary_reason(offer, terms),
+        summary_reason=find_summary_reason(offer, terms, form_set),
+        form_questionnaire=describe_form_set(form_set),
         updated_at=offer.updated_at,
     )
 
@@ -143,8 +150,11 @@ def _find_non_business_day_label(day: date | None, state_code: str) -> str | Non
     )
 
 
-def _calculate_period_ends(offer: Offer, terms: OfferTerms) -> dict[DeadlineType, schemas.PeriodEnd]:
-    state_code, rules = get_state_code(offer, terms), resolve_counting_rules(offer, terms)
+def _calculate_period_ends(
+    offer: Offer, terms: OfferTerms, form_set: FormSet
+) -> dict[DeadlineType, schemas.PeriodEnd]:
+    state_code = get_state_code(offer, terms)
+    rules = resolve_counting_rules(offer, terms, find_counting_override(form_set.resolved_answers))
     period_ends = {}
     for deadline_type, day_count in get_acceptance_day_counts(terms).items():
         due_date = calculate_due_date(

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from dormer.offers.compliance import date_rules, money_rules, party_rules
+from dormer.offers.compliance import date_rules, form_rules, money_rules, party_rules
 from dormer.offers.compliance.findings import ComplianceContext, Finding, Rule
 
 RULES_BY_CHECK_LABEL: dict[str, list[Rule]] = {
@@ -33,6 +33,8 @@ def run_checks(context: ComplianceContext) -> ComplianceResult:
         label: [finding for rule in rules for finding in rule(context)]
         for label, rules in RULES_BY_CHECK_LABEL.items()
     }
+    if context.form_set and context.form_set.forms:
+        findings_by_label[form_rules.FORMS_CHECK_LABEL] = list(form_rules.check_forms(context.form_set))
     return ComplianceResult(
         [finding for findings in findings_by_label.values() for finding in findings],
         [label for label, findings in findings_by_label.items() if not findings],

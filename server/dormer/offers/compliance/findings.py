@@ -6,6 +6,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
+from dormer.forms.form_sets import FormSet
 from dormer.offers.terms import OfferTerms
 
 
@@ -77,6 +78,7 @@ class ComplianceContext:
     prefill_buyer_names: Sequence[str] = ()
     # "a Saturday" or a holiday's name, if closing falls on one.
     closing_day_label: str | None = None
+    form_set: FormSet | None = None
 
     def get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(ZoneInfo(self.timezone)).date()
