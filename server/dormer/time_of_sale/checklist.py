@@ -36,12 +36,7 @@ def list_checklist_items(transaction: Transaction) -> list[ChecklistItem]:
 
 
 def list_outstanding_items(transaction: Transaction) -> list[ChecklistItem]:
-    """Return the required items that are open, or whose certificate expires before closing."""
-    return [
-        item
-        for item in list_checklist_items(transaction)
-        if item.required and (item.status == TimeOfSaleStatus.OPEN or item.expires_before_closing)
-    ]
+    return [item for item in list_checklist_items(transaction) if item.is_outstanding]
 
 
 def _create_checklist_item(
@@ -49,6 +44,7 @@ def _create_checklist_item(
 ) -> ChecklistItem:
     close_date = transaction.close_date or get_today(transaction.timezone)
     is_expired_at_closing = item.expires_on is not None and item.expires_on < close_date
+    expires_before_closing = is_expired_at_closing and item.status != TimeOfSaleStatus.WAIVED
     return ChecklistItem(
         id=item.id,
         label=item.label,
@@ -61,7 +57,8 @@ def _create_checklist_item(
         valid_day_count=item.valid_day_count,
         issued_on=item.issued_on,
         expires_on=item.expires_on,
-        expires_before_closing=is_expired_at_closing and item.status != TimeOfSaleStatus.WAIVED,
+        expires_before_closing=expires_before_closing,
+        is_outstanding=item.required and (item.status == TimeOfSaleStatus.OPEN or expires_before_closing),
         note=item.note,
         document_id=item.document_id if document_name else None,
         document_name=document_name,

@@ -72,6 +72,8 @@ class ChecklistItem:
     issued_on: date | None
     expires_on: date | None
     expires_before_closing: bool
+    # Required, and open or expiring before closing. Closing asks first while any item is.
+    is_outstanding: bool
     note: str | None
     document_id: UUID | None
     document_name: str | None

@@ -4,6 +4,7 @@ export * from './Field';
 export * from './FormParts';
 export * from './NumberFields';
 export * from './PickerButton';
+export * from './RemoveButton';
 export * from './TextFields';
 export * from './useDiscardGuard';
 export * from './useField';

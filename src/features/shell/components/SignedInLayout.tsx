@@ -7,6 +7,7 @@ import { useSocketConnection } from '@/api/socket';
 import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
 import { useDeadlineSync } from '@/features/deadlines';
+import { useOfflineTransactions } from '@/features/transactions';
 import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
 import { UserQueryProvider } from '@/offline/UserQueryProvider';
 
@@ -41,6 +42,7 @@ function SignedInStack() {
   const stackOptions = useStackOptions();
   useSocketConnection();
   useDeadlineSync();
+  useOfflineTransactions();
   return (
     <Stack screenOptions={stackOptions}>
       <Stack.Screen name="(tabs)" />

@@ -1,0 +1,1 @@
+export { ArchivedTransactionsScreen as default } from '@/features/transactions';

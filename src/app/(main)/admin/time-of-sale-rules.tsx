@@ -1,0 +1,1 @@
+export { TimeOfSaleRulesScreen as default } from '@/features/time-of-sale';

@@ -1,0 +1,34 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
+
+import type { Party } from '@/api/generated/api.schemas';
+import { type IconComponent, IconButton, ListRow, Row, showFailure } from '@/components/ui';
+import { joinFacts } from '@/lib/text';
+import { spacing } from '@/theme';
+
+import { ROLE_LABELS } from '../roles';
+
+export function ContactRow({ party, onPress }: { party: Party; onPress: () => void }) {
+  const { name, phone, email } = party;
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinFacts(ROLE_LABELS[party.role], party.company)}
+      onPress={onPress}
+      action={
+        <Row gap="none" style={{ marginRight: -spacing.md }}>
+          {phone ? <LinkButton icon={Phone} label={`Call ${name}`} url={`tel:${phone}`} /> : null}
+          {phone ? <LinkButton icon={MessageSquare} label={`Text ${name}`} url={`sms:${phone}`} /> : null}
+          {email ? <LinkButton icon={Mail} label={`Email ${name}`} url={`mailto:${email}`} /> : null}
+        </Row>
+      }
+    />
+  );
+}
+
+function LinkButton({ icon, label, url }: { icon: IconComponent; label: string; url: string }) {
+  const openLink = () => Linking.openURL(url).catch(() => showFailure('This device has no app for that.'));
+  return <IconButton icon={icon} label={label} variant="plain" color="accent" onPress={openLink} />;
+}

@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+
+import type { TransactionOverview } from '@/api/generated/api.schemas';
+import { AddContactButton, ContactsTab } from '@/features/contacts';
+import { AddDeadlineButton, DeadlinesTab } from '@/features/deadlines';
+import { AddChecklistItemButton, TimeOfSaleTab } from '@/features/time-of-sale';
+import { AddUtilityButton, UtilitiesTab } from '@/features/utilities';
+
+import { ActivityTab } from './components/ActivityTab';
+import { DetailsTab, EditDetailsButton } from './components/DetailsTab';
+
+type TransactionComponent = ComponentType<{ transaction: TransactionOverview }>;
+
+export interface DetailTab {
+  /** The `tab` parameter of the route. */
+  value: string;
+  label: string;
+  /** Plain content: the screen scrolls it. */
+  Content: TransactionComponent;
+  Footer?: TransactionComponent;
+  /** Its changes go through the offline queue, so it also works before the transaction has synced. */
+  isQueued?: boolean;
+  isVisible?: (transaction: TransactionOverview) => boolean;
+}
+
+export const DEFAULT_TAB: DetailTab = {
+  value: 'deadlines',
+  label: 'Deadlines',
+  Content: DeadlinesTab,
+  Footer: AddDeadlineButton,
+  isQueued: true,
+};
+
+export const DETAIL_TABS: DetailTab[] = [
+  DEFAULT_TAB,
+  { value: 'contacts', label: 'Contacts', Content: ContactsTab, Footer: AddContactButton },
+  { value: 'utilities', label: 'Utilities', Content: UtilitiesTab, Footer: AddUtilityButton },
+  { value: 'time-of-sale', label: 'Time of sale', Content: TimeOfSaleTab, Footer: AddChecklistItemButton },
+  { value: 'details', label: 'Details', Content: DetailsTab, Footer: EditDetailsButton, isQueued: true },
+  { value: 'activity', label: 'Activity', Content: ActivityTab },
+];

@@ -1,0 +1,9 @@
+export { TransactionPicker } from './components/TransactionPicker';
+export { TransactionProperty } from './components/TransactionProperty';
+export { useOfflineTransactions } from './hooks/useOfflineTransactions';
+export { useTransaction } from './hooks/useTransaction';
+export { ArchivedTransactionsScreen } from './screens/ArchivedTransactionsScreen';
+export { EditTransactionScreen } from './screens/EditTransactionScreen';
+export { NewTransactionScreen } from './screens/NewTransactionScreen';
+export { TransactionScreen } from './screens/TransactionScreen';
+export { TransactionsScreen } from './screens/TransactionsScreen';

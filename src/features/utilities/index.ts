@@ -1,0 +1,3 @@
+export { AddUtilityButton } from './components/AddUtilityButton';
+export { UtilitiesTab } from './components/UtilitiesTab';
+export { getUtilitiesQueryOptions } from './hooks/utilityQueries';

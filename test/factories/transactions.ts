@@ -1,0 +1,62 @@
+import type { ChecklistItem, TransactionOverview } from '@/api/generated/api.schemas';
+
+export function buildTransaction(overrides: Partial<TransactionOverview> = {}): TransactionOverview {
+  return {
+    id: 'transaction-1',
+    ownerId: 'user-1',
+    ownerName: 'Maya Olson',
+    address: '4128 Linden Avenue',
+    city: 'Minneapolis',
+    stateCode: 'MN',
+    postalCode: '55410',
+    timezone: 'America/Chicago',
+    mlsNumber: null,
+    listingId: null,
+    hasPhoto: false,
+    side: 'buyer',
+    status: 'under_contract',
+    priceCents: 492_500_00,
+    acceptedOn: '2027-01-01',
+    closeDate: '2027-02-26',
+    requiresRetention: false,
+    county: null,
+    yearBuilt: null,
+    bedroomCount: null,
+    bathroomCount: null,
+    hasHoa: null,
+    hasWell: null,
+    hasSeptic: null,
+    onMarketOn: null,
+    deadlineCount: 0,
+    doneDeadlineCount: 0,
+    nextDeadlineTitle: null,
+    nextDeadlineType: null,
+    nextDeadlineDueAt: null,
+    archivedAt: null,
+    createdAt: '2027-01-01T16:00:00Z',
+    updatedAt: '2027-01-02T16:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildChecklistItem(overrides: Partial<ChecklistItem> = {}): ChecklistItem {
+  return {
+    id: 'item-1',
+    label: 'Smoke certificate',
+    required: true,
+    status: 'open',
+    milestone: 'before_closing',
+    responsibleParty: 'seller',
+    jurisdiction: 'MA',
+    dueOn: null,
+    validDayCount: null,
+    issuedOn: null,
+    expiresOn: null,
+    expiresBeforeClosing: false,
+    isOutstanding: true,
+    note: null,
+    documentId: null,
+    documentName: null,
+    ...overrides,
+  };
+}
