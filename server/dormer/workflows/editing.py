@@ -13,7 +13,13 @@ from dormer.transactions.activity import record_activity
 from dormer.transactions.edit_conflicts import require_unchanged
 from dormer.transactions.models import Transaction, TransactionStatus
 from dormer.users.models import User
-from dormer.workflows.prefill import fill_locality, find_matching_listing, link_listing, unlink_listing
+from dormer.workflows.prefill import (
+    clear_inferred_county,
+    fill_locality,
+    find_matching_listing,
+    link_listing,
+    unlink_listing,
+)
 
 FIELD_LABELS = {
     "address": "address",
@@ -49,6 +55,8 @@ def edit_transaction(
         record_activity(transaction, actor, _describe_change(name, getattr(transaction, name), value))
     if "mls_number" in changes:
         unlink_listing(transaction)
+    if "postal_code" in changes:
+        clear_inferred_county(transaction)
     for name, value in values.items():
         setattr(transaction, name, value)
     if listing and transaction.listing_id is None:

@@ -81,6 +81,13 @@ def fill_locality(transaction: Transaction) -> None:
         transaction.county = transaction.county or locality.county
 
 
+def clear_inferred_county(transaction: Transaction) -> None:
+    """Clear a county that came from the ZIP code, before that code changes."""
+    locality = find_locality(transaction.postal_code or "")
+    if locality and transaction.county == locality.county:
+        transaction.county = None
+
+
 def _find_house_number(address: str) -> str | None:
     match = re.match(r"[0-9]+", address)
     return match[0] if match else None

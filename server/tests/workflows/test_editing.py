@@ -64,6 +64,12 @@ def test_marking_for_retention_does_not_conflict_with_an_edit(create, edit, cloc
     assert edit(transaction, city="Edina").status_code == 200
 
 
+def test_changing_the_zip_code_replaces_the_county_that_it_implied(create, edit):
+    transaction = create(postal_code="55410", county="Hennepin")
+
+    assert edit(transaction, postalCode="55105").json["county"] == "Ramsey"
+
+
 def test_changing_the_state_changes_the_time_zone(create, edit):
     assert edit(create(), stateCode="WA").json["timezone"] == "America/Los_Angeles"
 

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { TransactionOverview } from '@/api/generated/api.schemas';
 import { AddContactButton, ContactsTab } from '@/features/contacts';
 import { AddDeadlineButton, DeadlinesTab } from '@/features/deadlines';
+import { AddDocumentButton, DocumentsTab } from '@/features/documents';
 import { AddChecklistItemButton, TimeOfSaleTab } from '@/features/time-of-sale';
 import { AddUtilityButton, UtilitiesTab } from '@/features/utilities';
 
@@ -34,6 +35,7 @@ export const DEFAULT_TAB: DetailTab = {
 export const DETAIL_TABS: DetailTab[] = [
   DEFAULT_TAB,
   { value: 'contacts', label: 'Contacts', Content: ContactsTab, Footer: AddContactButton },
+  { value: 'documents', label: 'Documents', Content: DocumentsTab, Footer: AddDocumentButton },
   { value: 'utilities', label: 'Utilities', Content: UtilitiesTab, Footer: AddUtilityButton },
   { value: 'time-of-sale', label: 'Time of sale', Content: TimeOfSaleTab, Footer: AddChecklistItemButton },
   { value: 'details', label: 'Details', Content: DetailsTab, Footer: EditDetailsButton, isQueued: true },

@@ -44,6 +44,12 @@ it('does not call a cancelled transaction’s deadline late', () => {
   expect(describeProgress(transaction)).toBe('Cancelled');
 });
 
+it('shortens the sentence for a list card', () => {
+  const transaction = buildWithDeadline('Inspection ends', '2027-01-11T23:00:00Z');
+
+  expect(describeProgress(transaction)).toBe('Inspection ends today · closes in 46 days');
+});
+
 it('counts a listing’s days on market', () => {
   const transaction = buildTransaction({
     status: 'listing',

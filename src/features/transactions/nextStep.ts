@@ -12,7 +12,7 @@ import {
   getCalendarDate,
   getToday,
 } from '@/lib/dates';
-import { formatCount, joinFacts } from '@/lib/text';
+import { capitalize, formatCount, joinFacts } from '@/lib/text';
 
 import { isActive } from './labels';
 
@@ -27,7 +27,7 @@ export function isOverdue(transaction: TransactionOverview): boolean {
 }
 
 /** Returns `Inspection ends today at 5:00 PM` or `Earnest money was due Jan 8`. */
-function describeNextDeadline(transaction: TransactionOverview): string | null {
+function describeNextDeadline(transaction: TransactionOverview, { showsTime = true } = {}): string | null {
   const { nextDeadlineTitle: title, nextDeadlineDueAt: dueAt, nextDeadlineType, timezone } = transaction;
   if (title === null) return null;
   if (dueAt === null) return `Waiting for a document to date “${title}”`;
@@ -35,7 +35,10 @@ function describeNextDeadline(transaction: TransactionOverview): string | null {
   const dueOn = getCalendarDate(dueAt, timezone);
   const dayCount = countDaysBetween(getToday(timezone), dueOn);
   const dayText = Math.abs(dayCount) <= 1 ? formatRelativeDate(dueOn, timezone) : formatDate(dueOn);
-  const dueText = dayCount === 0 || dayCount === 1 ? `${dayText} at ${formatTime(dueAt, timezone)}` : dayText;
+  const dueText =
+    showsTime && (dayCount === 0 || dayCount === 1)
+      ? `${dayText} at ${formatTime(dueAt, timezone)}`
+      : dayText;
   const isPlural = PLURAL_TITLE_PATTERN.test(title);
 
   if (TITLE_VERB_PATTERN.test(title)) {
@@ -47,11 +50,14 @@ function describeNextDeadline(transaction: TransactionOverview): string | null {
 }
 
 /** Returns `Closing is in 46 days`, unless the next deadline is the closing itself. */
-function describeClosing({ closeDate, nextDeadlineType, timezone }: TransactionOverview): string | null {
+function describeClosing(
+  { closeDate, nextDeadlineType, timezone }: TransactionOverview,
+  prefix = 'Closing is',
+): string | null {
   if (closeDate === null || nextDeadlineType === 'closing') return null;
   const dayCount = countDaysBetween(getToday(timezone), closeDate);
   if (dayCount < 0) return `Closing was set for ${formatDate(closeDate)}`;
-  return `Closing is ${dayCount > 1 ? `in ${dayCount} days` : formatRelativeDate(closeDate, timezone)}`;
+  return `${prefix} ${dayCount > 1 ? `in ${dayCount} days` : formatRelativeDate(closeDate, timezone)}`;
 }
 
 function describeTimeOnMarket({ status, side, onMarketOn, timezone }: TransactionOverview): string | null {
@@ -68,10 +74,14 @@ function describeOutcome({ status, closeDate }: TransactionOverview): string {
 /** The line at the foot of a list card. */
 export function describeProgress(transaction: TransactionOverview): string {
   if (!isActive(transaction)) return describeOutcome(transaction);
-  const nextDeadline = describeNextDeadline(transaction);
+  const nextDeadline = describeNextDeadline(transaction, { showsTime: false });
   if (nextDeadline && isOverdue(transaction)) return nextDeadline;
-  const text = joinFacts(describeTimeOnMarket(transaction), nextDeadline, describeClosing(transaction));
-  return text || (transaction.deadlineCount === 0 ? 'No deadlines yet' : 'No open deadlines');
+  const text = joinFacts(
+    describeTimeOnMarket(transaction),
+    nextDeadline,
+    describeClosing(transaction, 'closes'),
+  );
+  return capitalize(text) || (transaction.deadlineCount === 0 ? 'No deadlines yet' : 'No open deadlines');
 }
 
 /** The sentence of the detail screen's summary card. */

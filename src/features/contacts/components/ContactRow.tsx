@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
+import { Linking, useWindowDimensions } from 'react-native';
 
 import type { Party } from '@/api/generated/api.schemas';
 import { type IconComponent, IconButton, ListRow, Row, showFailure } from '@/components/ui';
@@ -10,21 +10,30 @@ import { spacing } from '@/theme';
 
 import { ROLE_LABELS } from '../roles';
 
+// In points at the default text size. Below it, three buttons leave the name too little room.
+const MIN_INLINE_WIDTH = 350;
+
 export function ContactRow({ party, onPress }: { party: Party; onPress: () => void }) {
   const { name, phone, email } = party;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const buttons = (
+    <Row gap="none" style={isStacked ? { marginLeft: -spacing.md } : { marginRight: -spacing.md }}>
+      {phone ? <LinkButton icon={Phone} label={`Call ${name}`} url={`tel:${phone}`} /> : null}
+      {phone ? <LinkButton icon={MessageSquare} label={`Text ${name}`} url={`sms:${phone}`} /> : null}
+      {email ? <LinkButton icon={Mail} label={`Email ${name}`} url={`mailto:${email}`} /> : null}
+    </Row>
+  );
   return (
-    <ListRow
-      title={name}
-      subtitle={joinFacts(ROLE_LABELS[party.role], party.company)}
-      onPress={onPress}
-      action={
-        <Row gap="none" style={{ marginRight: -spacing.md }}>
-          {phone ? <LinkButton icon={Phone} label={`Call ${name}`} url={`tel:${phone}`} /> : null}
-          {phone ? <LinkButton icon={MessageSquare} label={`Text ${name}`} url={`sms:${phone}`} /> : null}
-          {email ? <LinkButton icon={Mail} label={`Email ${name}`} url={`mailto:${email}`} /> : null}
-        </Row>
-      }
-    />
+    <>
+      <ListRow
+        title={name}
+        subtitle={joinFacts(ROLE_LABELS[party.role], party.company)}
+        onPress={onPress}
+        action={isStacked ? undefined : buttons}
+      />
+      {isStacked && buttons}
+    </>
   );
 }
 

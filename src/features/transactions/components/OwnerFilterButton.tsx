@@ -4,7 +4,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { listMlsMembers, listOffices } from '@/api/generated/api';
+import { listManagedMembers, listOffices } from '@/api/generated/api';
 import { Icon, IconButton, ListRow, NoResults, QueryBoundary, SearchInput, Sheet } from '@/components/ui';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
@@ -46,7 +46,7 @@ export function OwnerFilterButton({ value, onChange }: OwnerFilterProps) {
 }
 
 async function fetchOwnerFilters(search: string): Promise<OwnerFilter[]> {
-  const [offices, members] = await Promise.all([listOffices(), listMlsMembers({ search })]);
+  const [offices, members] = await Promise.all([listOffices(), listManagedMembers({ search })]);
   return [
     ...offices.items
       .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))

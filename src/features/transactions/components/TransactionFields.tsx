@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { AddressSuggestion, Locality } from '@/api/generated/api.schemas';
 import { ChoiceField, MoneyField, TextField } from '@/components/form';
-import { Column, Row } from '@/components/ui';
+import { Column, Row, Text } from '@/components/ui';
 import { AddressField, PostalCodeField, StateField } from '@/features/addresses';
+import { spacing } from '@/theme';
 
 import type { TransactionForm } from '../transactionForm';
 
@@ -12,8 +14,15 @@ const SIDE_OPTIONS = [
   { value: 'seller', label: 'The seller' },
 ];
 
-export function TransactionFields({ form }: { form: TransactionForm }) {
+interface TransactionFieldsProps {
+  form: TransactionForm;
+  /** The state that applies if nothing else gives one. */
+  defaultStateCode: string;
+}
+
+export function TransactionFields({ form, defaultStateCode }: TransactionFieldsProps) {
   const { control } = form;
+  const stateSources = useWatch({ control, name: ['stateCode', 'postalCode', 'mlsNumber'] });
 
   function setText(name: 'city' | 'stateCode' | 'postalCode', text: string | null) {
     form.setValue(name, text ?? '', { shouldDirty: true });
@@ -52,6 +61,11 @@ export function TransactionFields({ form }: { form: TransactionForm }) {
           </Column>
         </Row>
       </Row>
+      {stateSources.every((text) => text === '') && (
+        <Text variant="caption" style={{ marginTop: -spacing.sm }}>
+          {`Without a state or ZIP, deadlines follow the rules for ${defaultStateCode}.`}
+        </Text>
+      )}
       <ChoiceField control={control} name="side" label="You represent" options={SIDE_OPTIONS} />
       <MoneyField control={control} name="priceCents" label="Price" />
     </>

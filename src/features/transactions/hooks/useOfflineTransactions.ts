@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { useCurrentUser } from '@/api/currentUser';
 import { getPartiesQueryOptions } from '@/features/contacts';
 import { transactionDeadlinesQueryOptions } from '@/features/deadlines';
+import { documentsQueryOptions } from '@/features/documents';
 import { getChecklistQueryOptions } from '@/features/time-of-sale';
 import { getUtilitiesQueryOptions } from '@/features/utilities';
 import { useIsOnline } from '@/offline/useIsOnline';
@@ -61,6 +62,7 @@ async function prefetchTabs(
     await Promise.all([
       prefetchIfOld(transactionDeadlinesQueryOptions(transactionId)),
       prefetchIfOld(getPartiesQueryOptions(transactionId)),
+      prefetchIfOld(documentsQueryOptions(transactionId)),
       prefetchIfOld(getUtilitiesQueryOptions(transactionId)),
       prefetchIfOld(getChecklistQueryOptions(transactionId)),
     ]);

@@ -9,7 +9,7 @@ import { useMutationQueue } from '@/offline/useMutationQueue';
 import { getChanges, type TransactionValues } from '../transactionForm';
 
 const QUERY_KEY_ROOTS = ['transactions', 'deadlines', 'offers', 'home'];
-const QUEUED_MESSAGE = 'Saved on this phone. It will sync by itself.';
+const QUEUED_MESSAGE = 'Saved on this phone';
 
 /** The writes that go through the offline queue. */
 export function useTransactionWrites() {

@@ -52,7 +52,7 @@ function EditForm({ transaction }: { transaction: TransactionOverview }) {
       }
     >
       <Column gap="lg">
-        <TransactionFields form={form} />
+        <TransactionFields form={form} defaultStateCode={base.stateCode} />
         <MlsNumberField control={control} name="mlsNumber" label="MLS number" enterKeyHint="done" />
       </Column>
       <Section title="The home">

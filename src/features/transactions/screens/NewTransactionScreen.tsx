@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useCurrentUser } from '@/api/currentUser';
 import { FormError, SubmitButton, useDiscardGuard, useZodForm } from '@/components/form';
 import { Column, Screen, StackHeader } from '@/components/ui';
 
@@ -9,6 +10,7 @@ import { useTransactionWrites } from '../hooks/useTransactionWrites';
 import { buildFormInput, transactionFormSchema } from '../transactionForm';
 
 export function NewTransactionScreen() {
+  const { office } = useCurrentUser();
   const { createTransaction } = useTransactionWrites();
   const form = useZodForm({
     schema: transactionFormSchema,
@@ -30,7 +32,7 @@ export function NewTransactionScreen() {
     >
       <Column gap="lg">
         <ListingLookup form={form} />
-        <TransactionFields form={form} />
+        <TransactionFields form={form} defaultStateCode={office.stateCode} />
       </Column>
     </Screen>
   );
