@@ -25,6 +25,8 @@ export type ZodForm<Values extends FieldValues, Output = FieldValues> = UseFormR
   Output
 > & {
   submit: () => void;
+  /** Call it when a submission only opened a review that the user left, so that the discard guard applies again. */
+  resumeEditing: () => void;
 };
 
 export function useZodForm<Values extends FieldValues, Output extends FieldValues>(
@@ -50,5 +52,9 @@ export function useZodForm<Values extends FieldValues, Output extends FieldValue
     if (!isSubmitting) void form.handleSubmit((output) => onSubmit(output).catch(showServerError))();
   }
 
-  return { ...form, submit };
+  function resumeEditing() {
+    form.reset(undefined, { keepValues: true, keepDirty: true, keepDefaultValues: true });
+  }
+
+  return { ...form, submit, resumeEditing };
 }

@@ -8,6 +8,8 @@ import { Sheet } from './Sheet';
 const DISMISSAL_DELAY_MS = 150;
 
 export interface SheetAction {
+  /** Needed only when two actions can have the same label. */
+  id?: string;
   label: string;
   description?: string;
   icon: IconComponent;
@@ -36,7 +38,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
           .filter((action) => action !== false)
           .map((action) => (
             <ListRow
-              key={action.label}
+              key={action.id ?? action.label}
               title={action.label}
               subtitle={action.description}
               titleColor={action.isDestructive ? 'negative' : undefined}

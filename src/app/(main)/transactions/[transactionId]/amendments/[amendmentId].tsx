@@ -1,0 +1,1 @@
+export { AmendmentScreen as default } from '@/features/amendments';

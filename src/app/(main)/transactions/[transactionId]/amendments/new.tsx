@@ -1,0 +1,1 @@
+export { AmendmentFormScreen as default } from '@/features/amendments';

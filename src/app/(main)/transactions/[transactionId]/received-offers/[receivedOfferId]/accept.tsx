@@ -1,0 +1,1 @@
+export { AcceptReceivedOfferScreen as default } from '@/features/received-offers';

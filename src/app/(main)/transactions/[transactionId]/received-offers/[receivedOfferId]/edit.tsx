@@ -1,0 +1,1 @@
+export { EditReceivedOfferScreen as default } from '@/features/received-offers';

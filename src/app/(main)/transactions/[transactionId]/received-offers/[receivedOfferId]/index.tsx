@@ -1,0 +1,1 @@
+export { ReceivedOfferScreen as default } from '@/features/received-offers';

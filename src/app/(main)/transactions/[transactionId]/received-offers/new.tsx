@@ -1,0 +1,1 @@
+export { RecordReceivedOfferScreen as default } from '@/features/received-offers';

@@ -1,0 +1,6 @@
+export { ReceivedOffersRow } from './components/ReceivedOffersRow';
+export { AcceptReceivedOfferScreen } from './screens/AcceptReceivedOfferScreen';
+export { ComparisonScreen } from './screens/ComparisonScreen';
+export { EditReceivedOfferScreen, RecordReceivedOfferScreen } from './screens/ReceivedOfferFormScreen';
+export { ReceivedOfferScreen } from './screens/ReceivedOfferScreen';
+export { ReceivedOffersScreen } from './screens/ReceivedOffersScreen';
