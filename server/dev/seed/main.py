@@ -5,6 +5,7 @@ from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
 from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
+from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
 from dev.seed.offers import seed_offers
 from dev.seed.sso import seed_sso
@@ -16,6 +17,7 @@ def add_sample_data(context: SeedContext) -> None:
     """Seed each domain, in the order of the import rules."""
     seed_transactions(context)
     seed_deadlines(context)
+    seed_documents(context)
     seed_forms(context)
     seed_buyer_agreements(context)
     seed_offers(context)
