@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from dormer.core.formatting import format_date, format_time
+from dormer.core.formatting import format_date
 from dormer.deadlines.business_days import (
     find_holiday_name,
     is_regulation_z_business_day,
@@ -53,7 +53,6 @@ def calculate_due_date(
                 sentences.append(f"The last day is {last_day} and does not move.")
 
     due_at = datetime.combine(due_on, rule.end_time, ZoneInfo(timezone)).astimezone(UTC)
-    sentences.append(f"Due by {format_time(due_at, timezone)}.")
     return DueDate(due_on=due_on, due_at=due_at, explanation=" ".join(sentences))
 
 
@@ -69,7 +68,7 @@ def describe_day_count(day_count: int, day_unit: DayUnit) -> str:
 
 
 def _describe_period(anchor_on: date, anchor_name: str | None, day_count: int, day_unit: DayUnit) -> str:
-    anchor = f"{anchor_name} on {format_date(anchor_on)}" if anchor_name else format_date(anchor_on)
+    anchor = f"{anchor_name} on {anchor_on:%b} {anchor_on.day}" if anchor_name else format_date(anchor_on)
     if day_count == 0:
         return f"The day of {anchor}." if anchor_name else f"On {anchor}."
     return f"{describe_day_count(day_count, day_unit)} {anchor}."

@@ -96,11 +96,10 @@ def _set_due_at(deadline: Deadline, actor: User, due_at: datetime) -> None:
     if is_closing and not is_same_date:
         raise InvalidFieldsError({"dueAt": "Use Move dates to change the day of closing."})
 
-    if deadline.anchor and is_same_date and not deadline.manually_edited:
+    if is_same_date:
         # A new time of day alone keeps the deadline attached to its anchor.
         deadline.end_time = local_due_at.time()
-        deadline.explanation = _count_stored_period(deadline)[1]
-    elif not is_same_date:
+    else:
         deadline.manually_edited = deadline.anchor is not None
         deadline.explanation = f"Set by {actor.name}." if deadline.anchor else None
     schedule_deadline(transaction, deadline, due_at)
@@ -116,18 +115,9 @@ def _set_document_receipt(deadline: Deadline, actor: User, received_on: date | N
         raise InvalidFieldsError({"documentReceivedOn": "Choose today or an earlier day."})
     deadline.document_received_on = received_on
     deadline.manually_edited = False
-    due_at, deadline.explanation = _count_stored_period(deadline)
+    due_at, deadline.explanation = count_period(
+        transaction, get_stored_period(deadline), get_stored_rule(deadline), received_on
+    )
     schedule_deadline(transaction, deadline, due_at)
     state = f"received on {format_date(received_on)}" if received_on else "not received"
     record_activity(transaction, actor, f"Marked the {deadline.document_name or 'document'} as {state}")
-
-
-def _count_stored_period(deadline: Deadline) -> tuple[datetime | None, str]:
-    transaction = deadline.transaction
-    period = get_stored_period(deadline)
-    anchor_on = {
-        DeadlineAnchor.ACCEPTANCE: transaction.accepted_on,
-        DeadlineAnchor.CLOSING: transaction.close_date,
-        DeadlineAnchor.DOCUMENT: deadline.document_received_on,
-    }[period.anchor]
-    return count_period(transaction, period, get_stored_rule(deadline), anchor_on)

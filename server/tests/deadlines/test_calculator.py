@@ -94,7 +94,7 @@ def test_stated_colorado_time_covers_only_contingencies(calculate, deadline_type
 def test_explanation_states_how_the_date_was_counted(calculate):
     assert calculate("TX", "earnest_money", "2026-10-21", 3)["explanation"] == (
         "3 calendar days after Wednesday, October 21, 2026. "
-        "The last day is a Saturday, so it moves to Monday. Due by 11:59 PM CDT."
+        "The last day is a Saturday, so it moves to Monday."
     )
 
 

@@ -1,3 +1,5 @@
+import { tzName } from '@date-fns/tz';
+
 import type { Deadline } from '@/api/generated/api.schemas';
 import { Column, Divider, Row, SummaryCard, Tag, type TagProps, Text } from '@/components/ui';
 import { SyncStatusTag } from '@/features/sync';
@@ -36,8 +38,8 @@ export function DeadlineSummary({ deadline }: { deadline: Deadline }) {
       <SummaryCard
         label="Due"
         sentence={
-          status
-            ? `${formatDate(status.dueOn, 'weekdayLong')} at ${status.timeText}`
+          status && deadline.dueAt
+            ? `${formatDate(status.dueOn, 'weekdayLong')} at ${status.timeText} ${tzName(deadline.timezone, new Date(deadline.dueAt), 'short')}`
             : `No date until you receive the ${deadline.documentName ?? 'document'}.`
         }
       >

@@ -7,7 +7,6 @@ import { mockError, mockResponse } from '@test/api';
 import { buildDeadline } from '@test/factories/deadlines';
 import { renderScreen } from '@test/render';
 
-
 import { AddDeadlineButton } from './AddDeadlineButton';
 import { DeadlinesTab } from './DeadlinesTab';
 

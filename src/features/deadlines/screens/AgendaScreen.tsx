@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 
-import { EmptyState, PagedList, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, ListGroup, PagedList, Screen, Section, StackHeader } from '@/components/ui';
 import { SyncFailureBanner } from '@/features/sync';
 import { useNow } from '@/lib/useNow';
 
+import { groupAgenda } from '../agendaGroups';
 import { AgendaRow } from '../components/AgendaRow';
 import { useAgenda } from '../hooks/deadlineQueries';
 
@@ -15,8 +16,17 @@ export function AgendaScreen() {
     <Screen header={<StackHeader title="Deadlines" subtitle="Across all transactions" />} scrolls={false}>
       <PagedList
         query={query}
-        items={deadlines}
-        renderItem={(deadline) => <AgendaRow deadline={deadline} now={now} />}
+        layout="cards"
+        items={deadlines && groupAgenda(deadlines, now)}
+        renderItem={(group) => (
+          <Section title={group.id}>
+            <ListGroup>
+              {group.deadlines.map((deadline) => (
+                <AgendaRow key={deadline.id} deadline={deadline} now={now} />
+              ))}
+            </ListGroup>
+          </Section>
+        )}
         header={<SyncFailureBanner />}
         offlineMessage="Changes will sync when you reconnect."
         empty={

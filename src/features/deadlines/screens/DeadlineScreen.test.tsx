@@ -5,7 +5,6 @@ import { mockError, mockResponse } from '@test/api';
 import { buildDeadline } from '@test/factories/deadlines';
 import { renderScreen } from '@test/render';
 
-
 import { DeadlineScreen } from './DeadlineScreen';
 
 const PATH = '/deadlines/deadline-1';

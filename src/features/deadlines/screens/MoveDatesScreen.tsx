@@ -41,6 +41,12 @@ function describeMove({ entries }: TimelinePreview): string {
   return hasSkipped ? `${movedText} Those that are done or set by hand stay.` : movedText;
 }
 
+function sortMovedFirst(preview: TimelinePreview): TimelinePreview {
+  const movedEntries = preview.entries.filter(({ change }) => change === 'moved');
+  const otherEntries = preview.entries.filter(({ change }) => change !== 'moved');
+  return { ...preview, entries: [...movedEntries, ...otherEntries] };
+}
+
 export function MoveDatesScreen() {
   return <ContractScreenFrame title={TITLE}>{(setup) => <DatesForm {...setup} />}</ContractScreenFrame>;
 }
@@ -91,7 +97,7 @@ function DatesForm({ transaction }: ContractSetup) {
                     isChanged ? describeMove(preview) : 'Choose a new date to see what moves with it.'
                   }
                 />
-                <TimelinePreviewList preview={preview} />
+                <TimelinePreviewList preview={sortMovedFirst(preview)} />
               </Column>
             )}
           </QueryBoundary>

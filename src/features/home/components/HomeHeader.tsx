@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { Avatar, TabHeader, Touchable } from '@/components/ui';
@@ -7,12 +8,17 @@ import { formatDate, getCalendarDate } from '@/lib/dates';
 
 import { getGreeting } from '../homeText';
 
+// The screen width that fits “Good afternoon” beside the two buttons.
+const MIN_GREETING_WIDTH = 360;
+
 export function HomeHeader({ now }: { now: string }) {
   const { name, office } = useCurrentUser();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_GREETING_WIDTH;
   return (
     <TabHeader
       overline={formatDate(getCalendarDate(now, office.timezone), 'weekdayLong')}
-      title={getGreeting(now, office.timezone)}
+      title={isNarrow ? 'Hello' : getGreeting(now, office.timezone)}
       actions={
         <>
           <NotificationBell />

@@ -33,6 +33,9 @@ const NEW_TRANSACTION_ACTION = {
   onPress: () => router.push('/transactions/new'),
 };
 
+// The two actions stack on a screen too narrow for their labels.
+const QUICK_ACTION_STYLE = { flexGrow: 1, flexBasis: 164 };
+
 export function HomeScreen() {
   const now = useNow();
   const query = useHomeQuery();
@@ -95,9 +98,13 @@ function Dashboard({ home, deadlines, unsentTransactionCount, now }: DashboardPr
           ]}
         />
       </SummaryCard>
-      <Row>
-        <Button fill icon={FilePenLine} label="New offer" onPress={() => router.push('/offer-writer')} />
-        <Button fill variant="secondary" {...NEW_TRANSACTION_ACTION} />
+      <Row wrap>
+        <Row style={QUICK_ACTION_STYLE}>
+          <Button fill icon={FilePenLine} label="New offer" onPress={() => router.push('/offer-writer')} />
+        </Row>
+        <Row style={QUICK_ACTION_STYLE}>
+          <Button fill variant="secondary" {...NEW_TRANSACTION_ACTION} />
+        </Row>
       </Row>
       <InAppReminders />
       <AwaitingOffersSection offers={home.awaitingOffers} now={now} />
