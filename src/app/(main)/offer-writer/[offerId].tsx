@@ -1,0 +1,1 @@
+export { OfferWriterScreen as default } from '@/features/offer-writer';

@@ -1,0 +1,1 @@
+export { StartOfferScreen as default } from '@/features/offer-writer';

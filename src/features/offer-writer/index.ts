@@ -1,0 +1,2 @@
+export { OfferWriterScreen } from './screens/OfferWriterScreen';
+export { StartOfferScreen } from './screens/StartOfferScreen';
