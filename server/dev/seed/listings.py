@@ -16,6 +16,7 @@ def connect_development_mls(context: SeedContext) -> None:
             base_url=BASE_URL,
             encrypted_secret=encrypt_secret(ACCESS_TOKEN),
             tested_at=get_now(),
+            last_success_at=get_now(),
         )
     )
     for index, member in enumerate([context.agent, context.admin, context.new_agent, *context.colleagues]):

@@ -1,6 +1,6 @@
 """A brokerage's MLS connections and the clients built from them."""
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dormer.core.audit import record_audit_event
 from dormer.core.clock import get_now
@@ -8,7 +8,7 @@ from dormer.core.database import db, insert_record
 from dormer.core.encryption import decrypt_secret, encrypt_secret
 from dormer.core.errors import InvalidFieldsError
 from dormer.core.pagination import Page, paginate
-from dormer.integrations.mls.client import MlsClient, MlsConfiguration, MlsError, MlsVendor
+from dormer.integrations.mls.client import MlsClient, MlsConfiguration, MlsError, MlsFailure, MlsVendor
 from dormer.integrations.registry import get_integrations
 from dormer.listings.admin_schemas import MlsConnectionInput
 from dormer.listings.models import MlsConnection, MlsMembership
@@ -66,7 +66,16 @@ def run_connection_test(connection: MlsConnection) -> None:
         connection.test_failure = error.failure
     else:
         connection.test_failure = None
+    record_outcome(connection, connection.test_failure)
     connection.tested_at = get_now()
+
+
+def record_outcome(connection: MlsConnection, failure: MlsFailure | None) -> None:
+    """Commit separately, because the request of a failed lookup is rolled back."""
+    now = get_now()
+    values = {"last_failure_at": now, "last_failure": failure} if failure else {"last_success_at": now}
+    with db.engine.begin() as database_connection:
+        database_connection.execute(update(MlsConnection).filter_by(id=connection.id).values(values))
 
 
 def _apply_input(connection: MlsConnection, connection_input: MlsConnectionInput) -> None:

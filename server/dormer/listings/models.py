@@ -38,6 +38,10 @@ class MlsConnection(TenantRecord):
     # The last test of the current settings. `test_failure` is None if it passed.
     tested_at: Mapped[datetime | None]
     test_failure: Mapped[MlsFailure | None]
+    # The latest outcomes of lookups and tests alike.
+    last_success_at: Mapped[datetime | None]
+    last_failure_at: Mapped[datetime | None]
+    last_failure: Mapped[MlsFailure | None]
 
     @declared_attr
     def member_count(cls) -> Mapped[int]:  # noqa: N805

@@ -12,7 +12,7 @@ from sqlalchemy.orm import selectinload
 from dormer.core.clock import get_now
 from dormer.core.database import db
 from dormer.integrations.mls.client import MLS_TIMEOUT_SECONDS, MlsClient, MlsError, MlsFailure, MlsListing
-from dormer.listings.connections import create_client, find_member_connection
+from dormer.listings.connections import create_client, find_member_connection, record_outcome
 from dormer.listings.document_matching import match_documents
 from dormer.listings.document_rules import list_document_rules
 from dormer.listings.errors import ListingLookupError, LookupFailure
@@ -71,9 +71,11 @@ def _request_listing(client: MlsClient, connection: MlsConnection, mls_number: s
         mls_listing = client.get_listing(mls_number)
     except MlsError as error:
         logger.warning("mls_lookup_failed", connection_id=str(connection.id), failure=error.failure.value)
-        is_ambiguous = error.failure == MlsFailure.AMBIGUOUS_LISTING
-        failure = LookupFailure.AMBIGUOUS if is_ambiguous else LookupFailure.UNAVAILABLE
-        raise ListingLookupError(failure, f"MLS lookup ended with failure={error.failure}") from error
+        if error.failure == MlsFailure.AMBIGUOUS_LISTING:
+            raise ListingLookupError(LookupFailure.AMBIGUOUS, str(error)) from error
+        record_outcome(connection, error.failure)
+        raise ListingLookupError(LookupFailure.UNAVAILABLE, f"MLS failure={error.failure}") from error
+    record_outcome(connection, None)
     if mls_listing is None:
         raise ListingLookupError(LookupFailure.NOT_FOUND, f"no listing has mls_number={mls_number!r}")
     return mls_listing

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from dormer.core.database import db
 from tests.factories import UserFactory
 from tests.files.contents import make_image, make_pdf
 from tests.listings.fakes import connect_mls, get_fake_mls, publish_listing
@@ -170,3 +171,16 @@ def test_next_lookup_retries_an_unreadable_document(client, agent):
     [document] = look_up(client).json["documents"]
 
     assert (document["file"]["pageCount"], document["readError"]) == (1, None)
+
+
+def test_connection_keeps_its_last_success_and_its_last_failure(client, agent, clock):
+    connection = connect_mls(agent)
+    look_up(client)
+    clock.shift(timedelta(minutes=1))
+    get_fake_mls().is_available = False
+
+    look_up(client)
+
+    db.session.refresh(connection)
+    assert (connection.last_success_at.minute, connection.last_failure_at.minute) == (0, 1)
+    assert connection.last_failure == "unreachable"

@@ -1,0 +1,1 @@
+export { EditMlsConnectionScreen as default } from '@/features/listings';

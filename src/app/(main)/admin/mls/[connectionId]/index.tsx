@@ -1,0 +1,1 @@
+export { MlsConnectionScreen as default } from '@/features/listings';

@@ -1,0 +1,1 @@
+export { MlsConnectionsScreen as default } from '@/features/listings';

@@ -1,0 +1,1 @@
+export { MlsMembersScreen as default } from '@/features/listings';

@@ -1,0 +1,1 @@
+export { NewMlsConnectionScreen as default } from '@/features/listings';

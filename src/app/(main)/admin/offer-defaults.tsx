@@ -1,0 +1,1 @@
+export { OfferDefaultsScreen as default } from '@/features/offer-settings';

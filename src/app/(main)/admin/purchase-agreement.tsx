@@ -1,0 +1,1 @@
+export { PurchaseAgreementScreen as default } from '@/features/offer-settings';

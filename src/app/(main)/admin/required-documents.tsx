@@ -1,0 +1,1 @@
+export { DocumentRulesScreen as default } from '@/features/listings';

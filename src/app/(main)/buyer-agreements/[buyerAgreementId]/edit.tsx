@@ -1,0 +1,1 @@
+export { EditBuyerAgreementScreen as default } from '@/features/buyer-agreements';

@@ -1,0 +1,1 @@
+export { BuyerAgreementScreen as default } from '@/features/buyer-agreements';

@@ -1,0 +1,1 @@
+export { RenewBuyerAgreementScreen as default } from '@/features/buyer-agreements';

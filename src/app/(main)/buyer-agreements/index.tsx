@@ -1,0 +1,1 @@
+export { BuyerAgreementsScreen as default } from '@/features/buyer-agreements';

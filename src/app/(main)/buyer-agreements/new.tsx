@@ -1,0 +1,1 @@
+export { NewBuyerAgreementScreen as default } from '@/features/buyer-agreements';

@@ -1,0 +1,2 @@
+export { OfferDefaultsScreen } from './screens/OfferDefaultsScreen';
+export { PurchaseAgreementScreen } from './screens/PurchaseAgreementScreen';
