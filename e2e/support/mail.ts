@@ -7,7 +7,7 @@ export interface ReceivedEmail {
   text: string;
   html: string;
   to: { address: string }[];
-  attachments: { filename: string }[];
+  attachments: { filename: string; size: number }[];
 }
 
 async function findEmail(recipient: string, subjectPattern: RegExp): Promise<ReceivedEmail | undefined> {

@@ -29,7 +29,7 @@ export function useFileUpload<Data>(onUploaded: (data: Data) => unknown) {
       const { idempotencyKey } = lastAttempt.current;
       return uploadFiles<Data>({ ...request, idempotencyKey, onProgress: setProgress });
     },
-    onSuccess: onUploaded,
+    onSuccess: (data) => onUploaded(data),
   });
 
   return { ...upload, progress };
