@@ -68,7 +68,11 @@ def describe_day_count(day_count: int, day_unit: DayUnit) -> str:
 
 
 def _describe_period(anchor_on: date, anchor_name: str | None, day_count: int, day_unit: DayUnit) -> str:
-    anchor = f"{anchor_name} on {anchor_on:%b} {anchor_on.day}" if anchor_name else format_date(anchor_on)
+    anchor = (
+        f"{anchor_name} on {anchor_on:%b}\N{NO-BREAK SPACE}{anchor_on.day}"
+        if anchor_name
+        else format_date(anchor_on)
+    )
     if day_count == 0:
         return f"The day of {anchor}." if anchor_name else f"On {anchor}."
     return f"{describe_day_count(day_count, day_unit)} {anchor}."

@@ -4,7 +4,6 @@ import type { Deadline } from '@/api/generated/api.schemas';
 import { Checkbox, ListRow, Tag, Text } from '@/components/ui';
 import { SyncFailureNotice, SyncStatusTag } from '@/features/sync';
 import { formatDate } from '@/lib/dates';
-import { joinFacts } from '@/lib/text';
 
 import { describeCompletion, describePeriod, type DueStatus, getDueStatus } from '../deadlineText';
 import { useDeadlineNavigation } from '../hooks/deadlineQueries';
@@ -13,7 +12,7 @@ import { useDeadlineMutations } from '../hooks/useDeadlineMutations';
 function describeOpenDeadline(deadline: Deadline, status: DueStatus | null): string | null {
   const period = describePeriod(deadline);
   if (!status) return period;
-  if (status.urgency === 'today') return joinFacts(`By ${status.timeText}`, period);
+  if (status.urgency === 'today') return `By ${status.timeText}`;
   if (status.urgency === 'upcoming' && period) return period;
   return `${formatDate(status.dueOn, 'weekdayShort')} at ${status.timeText}`;
 }

@@ -107,8 +107,8 @@ function Dashboard({ home, deadlines, unsentTransactionCount, now }: DashboardPr
         </Row>
       </Row>
       <InAppReminders />
-      <AwaitingOffersSection offers={home.awaitingOffers} now={now} />
       <DeadlinesSection deadlines={deadlines} now={now} />
+      <AwaitingOffersSection offers={home.awaitingOffers} now={now} />
     </>
   );
 }
