@@ -29,7 +29,7 @@ function describeDocument(document: OfferDocumentRow): {
     return { text: joinFacts(reason, 'to follow'), icon: Clock, color: 'warning' };
   if (document.lacksFile)
     return {
-      text: readError ?? joinFacts(reason, 'no file yet'),
+      text: readError ?? joinFacts(reason, 'tap to add the file'),
       icon: FileExclamationPoint,
       color: 'negative',
     };

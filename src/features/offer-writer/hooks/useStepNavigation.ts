@@ -29,15 +29,17 @@ export function useStepNavigation(getInitialStepName: () => StepName) {
   const editStep = (name: StepName, field?: string) =>
     setPosition({ stepName: name, isEditing: true, targetField: field ?? null });
 
+  // Android's back button returns to the previous step, and closes the writer from the one it opened on.
+  const isFirstStep = stepName === initialStepName && !isEditing;
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android' || !previousStepName || stepName === initialStepName) return undefined;
+      if (Platform.OS !== 'android' || !previousStepName || isFirstStep) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         openStep(previousStepName);
         return true;
       });
       return () => subscription.remove();
-    }, [openStep, previousStepName, stepName, initialStepName]),
+    }, [openStep, previousStepName, isFirstStep]),
   );
 
   return { ...position, previousStepName, nextStepName, openStep, editStep };
