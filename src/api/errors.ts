@@ -46,6 +46,7 @@ const COMMON_MESSAGES: ErrorMessages = {
   network: 'Dormer can’t be reached. Check your connection and try again.',
   not_found: 'This is no longer available.',
   forbidden: 'Your role doesn’t allow this.',
+  fresh_sign_in_required: 'Nothing changed. Confirm it’s you to make this change.',
   feature_disabled: 'Your brokerage has turned this off.',
   too_many_requests: 'That was a lot at once. Wait a minute and try again.',
   request_entity_too_large: 'That’s too large to send.',

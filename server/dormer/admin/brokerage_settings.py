@@ -10,7 +10,10 @@ from dormer.brokerages.service import list_email_domains
 from dormer.core.audit import record_audit_event
 from dormer.core.database import db
 from dormer.core.realtime import emit_to_brokerage
+from dormer.forms.applicability import FormPurpose
+from dormer.forms.models import LibraryForm
 from dormer.listings.models import MlsConnection
+from dormer.offers.approvals import find_approval
 from dormer.users.models import User
 
 
@@ -49,10 +52,15 @@ def update_features(actor: User, toggles: FeatureTogglesInput) -> None:
 
 def get_setup_progress(admin: User) -> SetupProgress:
     brokerage_id = admin.brokerage_id
-    lacks_office_address, has_mls_connection, has_members = db.session.execute(
+    lacks_office_address, has_mls_connection, has_enabled_form, has_members = db.session.execute(
         select(
             exists().where(Office.brokerage_id == brokerage_id, Office.postal_address.is_(None)),
             exists().where(MlsConnection.brokerage_id == brokerage_id),
+            exists().where(
+                LibraryForm.brokerage_id == brokerage_id,
+                LibraryForm.purpose == FormPurpose.PURCHASE_CONTRACT,
+                LibraryForm.is_enabled,
+            ),
             exists().where(User.brokerage_id == brokerage_id, User.id != admin.id),
         )
     ).one()
@@ -60,5 +68,6 @@ def get_setup_progress(admin: User) -> SetupProgress:
         has_office_addresses=not lacks_office_address,
         has_licenses=admin.brokerage.supervising_broker_license_number is not None,
         has_mls_connection=has_mls_connection,
+        has_offer_form=has_enabled_form or find_approval(brokerage_id) is not None,
         has_members=has_members,
     )

@@ -29,9 +29,9 @@ def _list_mls_reports(brokerage_id: UUID) -> list[IntegrationReport]:
         IntegrationReport(
             kind=IntegrationKind.MLS,
             name=connection.name,
-            last_success_at=None if connection.test_failure else connection.tested_at,
-            last_error_at=connection.tested_at if connection.test_failure else None,
-            last_error="The connection test failed." if connection.test_failure else None,
+            last_success_at=connection.last_success_at,
+            last_error_at=connection.last_failure_at,
+            mls_failure=connection.last_failure,
         )
         for connection in db.session.scalars(statement)
     ]

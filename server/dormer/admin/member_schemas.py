@@ -8,8 +8,8 @@ from marshmallow import fields, validate
 from dormer.accounts.schemas import SecurityFactors
 from dormer.core.fields import Email, EmailField, Name, NameField, Phone
 from dormer.core.pagination import PageQuery
-from dormer.core.schemas import RequestSchema, ResponseSchema
-from dormer.users.models import MemberStatus, Role
+from dormer.core.schemas import RequestSchema, ResponseSchema, get_response_schema
+from dormer.users.models import EmergencyContact, MemberStatus, Role
 
 MAX_INVITATION_COUNT = 2000
 
@@ -31,6 +31,9 @@ class ManagedMemberSchema(ResponseSchema):
     office_id = fields.UUID()
     office_name = fields.String(attribute="office.name")
     photo_file_id = fields.UUID(allow_none=True)
+    emergency_contact = fields.Nested(
+        get_response_schema(EmergencyContact), attribute="shared_emergency_contact", allow_none=True
+    )
     last_signed_in_at = fields.DateTime(allow_none=True)
 
 

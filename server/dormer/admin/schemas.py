@@ -10,6 +10,7 @@ from marshmallow import ValidationError
 
 from dormer.core.fields import Cents, Name, Phone, StateCode, TextField
 from dormer.core.pagination import PageQuery
+from dormer.integrations.mls.client import MlsFailure
 
 _list_timezones = cache(available_timezones)
 
@@ -63,6 +64,7 @@ class SetupProgress:
     has_office_addresses: bool
     has_licenses: bool
     has_mls_connection: bool
+    has_offer_form: bool
     has_members: bool
 
 
@@ -80,8 +82,9 @@ class IntegrationReport:
     is_configured: bool = True
     last_success_at: datetime | None = None
     last_error_at: datetime | None = None
-    # In the user's words.
+    # The last error, in the user's words or, for an MLS, as a code.
     last_error: str | None = None
+    mls_failure: MlsFailure | None = None
 
 
 @dataclass(frozen=True)

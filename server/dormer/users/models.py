@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -20,6 +21,12 @@ class MemberStatus(StrEnum):
     INVITED = "invited"
     ACTIVE = "active"
     DEACTIVATED = "deactivated"
+
+
+@dataclass(frozen=True)
+class EmergencyContact:
+    name: str
+    phone: str
 
 
 class User(TenantRecord):
@@ -47,6 +54,16 @@ class User(TenantRecord):
     # Loaded with every user: nearly every use needs the office's time zone or the brokerage's features.
     brokerage: Mapped[Brokerage] = relationship(lazy="joined", innerjoin=True)
     office: Mapped[Office] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def shared_emergency_contact(self) -> EmergencyContact | None:
+        """What other members may see: nothing while the brokerage's feature is off."""
+        name, phone = self.emergency_contact_name, self.emergency_contact_phone
+        return (
+            EmergencyContact(name, phone)
+            if name and phone and self.brokerage.emergency_contacts_enabled
+            else None
+        )
 
     @hybrid_property
     def status(self) -> MemberStatus:

@@ -2,8 +2,12 @@ from datetime import timedelta
 
 import pytest
 
+from dormer.core.clock import get_now
+from dormer.core.database import commit_session
+from dormer.offers.approvals import approve_agreement
 from tests.auth.helpers import post_password, sign_in_with_code
-from tests.factories import UserFactory
+from tests.factories import UserFactory, update_record
+from tests.listings.factories import MlsConnectionFactory
 
 OFFICE = {"name": "Summit office", "timezone": "America/Denver", "stateCode": "co", "showingFeeCents": 5000}
 LICENSES = {
@@ -52,6 +56,19 @@ def test_toggle_changes_only_its_own_feature(staff_client, client):
     }
 
 
+@pytest.mark.parametrize(
+    ("is_enabled", "expected_contact"), [(False, None), (True, {"name": "Alex", "phone": "+16515550110"})]
+)
+def test_emergency_contact_is_sent_only_while_its_feature_is_on(
+    staff_client, agent, is_enabled, expected_contact
+):
+    update_record(agent, emergency_contact_name="Alex", emergency_contact_phone="+16515550110")
+
+    staff_client.patch("/admin/features", json={"emergencyContacts": is_enabled})
+
+    assert staff_client.get(f"/admin/members/{agent.id}").json["emergencyContact"] == expected_contact
+
+
 def test_toggle_tells_every_members_device(staff_client, agent, read_socket_events):
     staff_client.patch("/admin/features", json={"vendors": False})
 
@@ -74,6 +91,13 @@ def test_office_without_an_address_reopens_that_setup_step(admin_client):
     assert not admin_client.get("/admin/setup").json["hasOfficeAddresses"]
 
 
+def test_approving_the_built_in_agreement_completes_the_form_step(admin_client, admin):
+    approve_agreement(admin)
+    commit_session()
+
+    assert admin_client.get("/admin/setup").json["hasOfferForm"]
+
+
 def test_email_report_has_the_last_success_and_the_last_error(admin_client, client, integrations, clock):
     client.post("/auth/recovery-codes")
     clock.shift(timedelta(minutes=5))
@@ -84,6 +108,14 @@ def test_email_report_has_the_last_success_and_the_last_error(admin_client, clie
 
     assert report["lastSuccessAt"] == "2027-01-11T16:00:00+00:00"
     assert report["lastErrorAt"] == "2027-01-11T16:05:00+00:00"
+
+
+def test_mls_report_names_the_last_failure(admin_client, admin):
+    MlsConnectionFactory(brokerage_id=admin.brokerage_id, last_failure="timeout", last_failure_at=get_now())
+
+    report = get_report(admin_client, "mls")
+
+    assert (report["mlsFailure"], report["lastErrorAt"]) == ("timeout", "2027-01-11T16:00:00+00:00")
 
 
 @pytest.mark.parametrize("kind", ["mls", "sso"])

@@ -2,6 +2,7 @@ export * from './ChoiceFields';
 export * from './DateFields';
 export * from './Field';
 export * from './FormParts';
+export * from './FormScreen';
 export * from './NumberFields';
 export * from './PickerButton';
 export * from './RemoveButton';

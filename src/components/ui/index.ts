@@ -4,6 +4,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './CopyRow';
 export * from './EmptyState';
 export * from './Header';
 export * from './Icon';

@@ -1,8 +1,15 @@
+import Activity from 'lucide-react-native/icons/activity';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Building from 'lucide-react-native/icons/building';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Database from 'lucide-react-native/icons/database';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
+import Users from 'lucide-react-native/icons/users';
 
 import type { CurrentUserRole } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
@@ -19,6 +26,46 @@ export interface AdminLink {
 }
 
 export const ADMIN_LINKS: AdminLink[] = [
+  {
+    section: 'Brokerage',
+    title: 'Members',
+    description: 'Invitations, roles and access',
+    icon: Users,
+    path: '/admin/members',
+    roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Offices',
+    description: 'Addresses, time zones and showing prices',
+    icon: Building,
+    path: '/admin/offices',
+    roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Firm and licenses',
+    description: 'What’s printed on your contracts',
+    icon: BadgeCheck,
+    path: '/admin/licenses',
+    roles: ['admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Features',
+    description: 'What your members see',
+    icon: ToggleRight,
+    path: '/admin/features',
+    roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Integration status',
+    description: 'The last success and error of each',
+    icon: Activity,
+    path: '/admin/integrations',
+    roles: ['admin'],
+  },
   {
     section: 'Offers',
     title: 'MLS connections',
@@ -58,5 +105,21 @@ export const ADMIN_LINKS: AdminLink[] = [
     icon: CalendarCog,
     path: '/admin/counting-rules',
     roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Security',
+    title: 'Single sign-on',
+    description: 'Sign in with work accounts',
+    icon: KeyRound,
+    path: '/admin/sso',
+    roles: ['admin'],
+  },
+  {
+    section: 'Security',
+    title: 'Audit log',
+    description: 'Sign-ins and changes to settings',
+    icon: ScrollText,
+    path: '/admin/audit-log',
+    roles: ['admin'],
   },
 ];

@@ -1,1 +1,13 @@
 export { AdminSettingsScreen } from './screens/AdminSettingsScreen';
+export { AuditLogScreen } from './screens/AuditLogScreen';
+export { FeaturesScreen } from './screens/FeaturesScreen';
+export { HandoverScreen } from './screens/HandoverScreen';
+export { IntegrationsScreen } from './screens/IntegrationsScreen';
+export { LicensesScreen } from './screens/LicensesScreen';
+export { MemberImportScreen } from './screens/MemberImportScreen';
+export { MemberScreen } from './screens/MemberScreen';
+export { MembersScreen } from './screens/MembersScreen';
+export { OfficesScreen } from './screens/OfficesScreen';
+export { SsoConnectionScreen } from './screens/SsoConnectionScreen';
+export { SsoScreen } from './screens/SsoScreen';
+export { SetupChecklist } from './components/SetupChecklist';

@@ -7,3 +7,4 @@ export { EditMlsConnectionScreen, NewMlsConnectionScreen } from './screens/MlsCo
 export { MlsConnectionScreen } from './screens/MlsConnectionScreen';
 export { MlsConnectionsScreen } from './screens/MlsConnectionsScreen';
 export { MlsMembersScreen } from './screens/MlsMembersScreen';
+export { TEST_FAILURE_TEXTS } from './connectionDisplay';

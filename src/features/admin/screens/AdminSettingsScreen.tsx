@@ -4,6 +4,7 @@ import { useCurrentUser } from '@/api/currentUser';
 import { IconTile, ListGroup, ListRow, Screen, Section, StackHeader } from '@/components/ui';
 
 import { ADMIN_LINKS, ADMIN_SECTIONS } from '../adminLinks';
+import { SetupChecklist } from '../components/SetupChecklist';
 
 export function AdminSettingsScreen() {
   const user = useCurrentUser();
@@ -14,6 +15,7 @@ export function AdminSettingsScreen() {
   }));
   return (
     <Screen header={<StackHeader title="Admin settings" subtitle={user.brokerage.name} />}>
+      <SetupChecklist />
       {sections
         .filter(({ links }) => links.length > 0)
         .map(({ title, links }) => (

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { getErrorCode } from '@/api/errors';
 import { lookUpBrokerage } from '@/api/generated/api';
 import type { Lookup } from '@/api/generated/api.schemas';
+import { saveLogin } from '@/api/login';
 import { EmailField, FormError, SubmitButton, useZodForm } from '@/components/form';
 import { Column, Screen, Text, Wordmark } from '@/components/ui';
 import { emailSchema } from '@/lib/validation';
 
+import { PasskeyButton } from './SignInButtons';
 import { Streetscape } from './Streetscape';
 
 const schema = z.object({ email: emailSchema });
@@ -53,6 +55,7 @@ export function EmailStep({ defaultEmail, onLookup }: EmailStepProps) {
           onSubmitEditing={form.submit}
         />
         <FormError form={form} />
+        <PasskeyButton onSignedIn={saveLogin} />
       </Column>
     </Screen>
   );

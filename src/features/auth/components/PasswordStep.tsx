@@ -1,53 +1,52 @@
-import { z } from 'zod';
+import { useMutation } from '@tanstack/react-query';
 
-import { startPasswordSignIn } from '@/api/generated/api';
-import type { LoginInput, MfaChallenge } from '@/api/generated/api.schemas';
-import { FormError, PasswordField, SubmitButton, useZodForm } from '@/components/form';
-import { Column, Screen, StackHeader, Text } from '@/components/ui';
+import { requestPasswordReset } from '@/api/generated/api';
+import { FormError, SubmitButton } from '@/components/form';
+import { Button, Column, showError } from '@/components/ui';
 
-import { SIGN_IN_ERROR_MESSAGES } from '../errorMessages';
-
-const schema = z.object({ password: z.string().min(1, 'Enter your password.') });
+import { CurrentPasswordField } from './PasswordFields';
+import { StepScreen } from './StepScreen';
+import { type PendingSignIn, usePasswordForm } from '../hooks/usePasswordForm';
 
 interface PasswordStepProps {
   email: string;
   brokerageName: string;
   onBack: () => void;
-  onChallenge: (credentials: LoginInput, challenge: MfaChallenge) => void;
+  onAccepted: (pendingSignIn: PendingSignIn) => void;
+  onResetRequested: () => void;
 }
 
-export function PasswordStep({ email, brokerageName, onBack, onChallenge }: PasswordStepProps) {
-  const form = useZodForm({
-    schema,
-    defaultValues: { password: '' },
-    errorMessages: SIGN_IN_ERROR_MESSAGES,
-    async onSubmit({ password }) {
-      onChallenge({ email, password }, await startPasswordSignIn({ email, password }));
-    },
+export function PasswordStep({
+  email,
+  brokerageName,
+  onBack,
+  onAccepted,
+  onResetRequested,
+}: PasswordStepProps) {
+  const form = usePasswordForm(email, onAccepted);
+  const reset = useMutation({
+    mutationFn: () => requestPasswordReset({ email }),
+    onSuccess: onResetRequested,
+    onError: (error) => showError(error),
   });
 
   return (
-    <Screen
-      header={<StackHeader onBack={onBack} />}
-      offlineMessage="Signing in needs a connection."
+    <StepScreen
+      title={`Sign in to ${brokerageName}`}
+      description={email}
+      onBack={onBack}
       footer={<SubmitButton form={form} label="Sign in" />}
     >
-      <Column gap="xl">
-        <Column gap="xs">
-          <Text variant="title">Sign in to {brokerageName}</Text>
-          <Text color="foregroundMuted">{email}</Text>
-        </Column>
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          autoFocus
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={form.submit}
-        />
+      <Column>
+        <CurrentPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
         <FormError form={form} />
+        <Button
+          variant="link"
+          label="Forgot it, or never set one?"
+          isLoading={reset.isPending}
+          onPress={() => reset.mutate()}
+        />
       </Column>
-    </Screen>
+    </StepScreen>
   );
 }

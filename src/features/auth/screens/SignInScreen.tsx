@@ -1,23 +1,39 @@
 import Building from 'lucide-react-native/icons/building';
-import { useState } from 'react';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
-import type { LoginInput, Lookup, MfaChallenge } from '@/api/generated/api.schemas';
+import type { Lookup } from '@/api/generated/api.schemas';
+import { saveLogin } from '@/api/login';
 import { Button, EmptyState, Screen } from '@/components/ui';
 
-import { CodeStep } from '../components/CodeStep';
+import { CodeEntry, describeCodeSource } from '../components/CodeEntry';
 import { EmailStep } from '../components/EmailStep';
 import { PasswordStep } from '../components/PasswordStep';
+import { SsoStep } from '../components/SsoStep';
+import { StepScreen } from '../components/StepScreen';
+import type { PendingSignIn } from '../hooks/usePasswordForm';
 
 type SignInStep =
   | { name: 'email' }
   | { name: 'unknownBrokerage' }
-  | { name: 'password'; lookup: Lookup }
-  | { name: 'code'; credentials: LoginInput; challenge: MfaChallenge };
+  | { name: 'password' | 'sso'; lookup: Lookup }
+  | { name: 'resetRequested' }
+  | { name: 'code'; pendingSignIn: PendingSignIn };
 
 export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<SignInStep>({ name: 'email' });
   const restart = () => setStep({ name: 'email' });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step.name === 'email') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep({ name: 'email' });
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step.name]);
 
   switch (step.name) {
     case 'email':
@@ -26,7 +42,7 @@ export function SignInScreen() {
           defaultEmail={email}
           onLookup={(enteredEmail, lookup) => {
             setEmail(enteredEmail);
-            setStep(lookup ? { name: 'password', lookup } : { name: 'unknownBrokerage' });
+            setStep(lookup ? { name: lookup.mode, lookup } : { name: 'unknownBrokerage' });
           }}
         />
       );
@@ -46,10 +62,27 @@ export function SignInScreen() {
           email={email}
           brokerageName={step.lookup.brokerageName}
           onBack={restart}
-          onChallenge={(credentials, challenge) => setStep({ name: 'code', credentials, challenge })}
+          onAccepted={(pendingSignIn) => setStep({ name: 'code', pendingSignIn })}
+          onResetRequested={() => setStep({ name: 'resetRequested' })}
         />
       );
+    case 'sso':
+      return <SsoStep email={email} brokerageName={step.lookup.brokerageName} onBack={restart} />;
     case 'code':
-      return <CodeStep credentials={step.credentials} initialChallenge={step.challenge} onBack={restart} />;
+      return (
+        <StepScreen {...describeCodeSource(step.pendingSignIn)} onBack={restart}>
+          <CodeEntry pendingSignIn={step.pendingSignIn} onSignedIn={saveLogin} />
+        </StepScreen>
+      );
+    case 'resetRequested':
+      return (
+        <Screen footer={<Button variant="secondary" label="Back to sign-in" onPress={restart} />}>
+          <EmptyState
+            icon={MailCheck}
+            title="Check your email"
+            message={`If ${email} has an account, a link is on its way. Open it on this phone to choose a password.`}
+          />
+        </Screen>
+      );
   }
 }

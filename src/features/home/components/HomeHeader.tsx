@@ -5,6 +5,7 @@ import { useCurrentUser } from '@/api/currentUser';
 import { Avatar, TabHeader, Touchable } from '@/components/ui';
 import { NotificationBell } from '@/features/notifications';
 import { formatDate, getCalendarDate } from '@/lib/dates';
+import { getMemberPhotoPath } from '@/lib/memberPhoto';
 
 import { getGreeting } from '../homeText';
 
@@ -12,7 +13,8 @@ import { getGreeting } from '../homeText';
 const MIN_GREETING_WIDTH = 360;
 
 export function HomeHeader({ now }: { now: string }) {
-  const { name, office } = useCurrentUser();
+  const user = useCurrentUser();
+  const { name, office } = user;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_GREETING_WIDTH;
   return (
@@ -23,7 +25,7 @@ export function HomeHeader({ now }: { now: string }) {
         <>
           <NotificationBell />
           <Touchable aria-label="Profile" onPress={() => router.push('/profile')}>
-            <Avatar name={name} />
+            <Avatar name={name} photoPath={getMemberPhotoPath(user)} />
           </Touchable>
         </>
       }

@@ -14,6 +14,7 @@ import {
   Screen,
   SummaryCard,
 } from '@/components/ui';
+import { SetupChecklist } from '@/features/admin';
 import { InAppReminders, useOpenDeadlines } from '@/features/deadlines';
 import { AwaitingOffersSection } from '@/features/offers';
 import { SyncFailureBanner } from '@/features/sync';
@@ -53,6 +54,7 @@ export function HomeScreen() {
       offlineMessage="Changes will sync when you reconnect."
     >
       <SyncFailureBanner />
+      {query.data?.hasTransactions === false && <SetupChecklist />}
       <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
         {(home) =>
           home.hasTransactions || unsentTransactionCount > 0 ? (

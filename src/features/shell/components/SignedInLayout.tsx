@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 
 import { currentUserQueryOptions } from '@/api/currentUser';
 import { useLoginStore } from '@/api/login';
-import { useSocketConnection } from '@/api/socket';
+import { useSocketConnection, useSocketInvalidation } from '@/api/socket';
 import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
 import { useDeadlineSync } from '@/features/deadlines';
@@ -41,6 +41,7 @@ function CurrentUserGate() {
 function SignedInStack() {
   const stackOptions = useStackOptions();
   useSocketConnection();
+  useSocketInvalidation('member:changed', currentUserQueryOptions.queryKey);
   useDeadlineSync();
   useOfflineTransactions();
   return (

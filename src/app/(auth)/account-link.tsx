@@ -1,0 +1,1 @@
+export { AccountLinkScreen as default } from '@/features/auth';

@@ -1,0 +1,1 @@
+export { SsoConnectionScreen as default } from '@/features/admin';

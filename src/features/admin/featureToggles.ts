@@ -1,0 +1,21 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+
+import type { Features } from '@/api/generated/api.schemas';
+import type { IconComponent } from '@/components/ui';
+
+interface FeatureToggle {
+  feature: keyof Features;
+  title: string;
+  description: string;
+  icon: IconComponent;
+}
+
+/** One row for each feature that a brokerage can turn off. */
+export const FEATURE_TOGGLES: FeatureToggle[] = [
+  {
+    feature: 'emergencyContacts',
+    title: 'Emergency contacts',
+    description: 'Show who to call for each member',
+    icon: HeartPulse,
+  },
+];
