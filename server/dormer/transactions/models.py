@@ -22,6 +22,15 @@ class TransactionStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+# From the lowest `Transaction.status_priority`, which is 1, to the highest.
+STATUSES_BY_PRIORITY = (
+    TransactionStatus.CANCELLED,
+    TransactionStatus.CLOSED,
+    TransactionStatus.LISTING,
+    TransactionStatus.UNDER_CONTRACT,
+)
+
+
 class PartyRole(StrEnum):
     BUYER = "buyer"
     SELLER = "seller"
@@ -47,6 +56,7 @@ class Transaction(TenantRecord):
         Index(None, "office_id", "status_priority", "created_at", "id"),
         Index(None, "brokerage_id", "status_priority", "created_at", "id"),
         Index(None, "brokerage_id", "archived_at", "id", postgresql_where="archived_at IS NOT NULL"),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -68,7 +78,7 @@ class Transaction(TenantRecord):
     status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.LISTING)
     # Lists sort by this first, descending, so that active transactions lead.
     status_priority: Mapped[int] = mapped_column(
-        Computed("array_position('{cancelled,closed,listing,under_contract}', status)", persisted=True)
+        Computed(f"array_position('{{{','.join(STATUSES_BY_PRIORITY)}}}', status)", persisted=True)
     )
     price_cents: Mapped[int] = mapped_column(BigInteger)
     # Restored to `price_cents` if the contract ends.
@@ -79,6 +89,16 @@ class Transaction(TenantRecord):
     archived_at: Mapped[datetime | None]
     # Something on it was sent or signed, so deleting archives it. Brokers must keep such records for years.
     requires_retention: Mapped[bool] = mapped_column(default=False)
+
+    # A copy that `parties` keeps current, so that one index serves a search by address or by name.
+    party_names: Mapped[str] = mapped_column(default="", deferred=True)
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "party_names||' '||address||coalesce(' '||city, '')||coalesce(' '||mls_number, '')",
+            persisted=True,
+        ),
+        deferred=True,
+    )
 
     # Property facts. None means unknown.
     county: Mapped[str | None]

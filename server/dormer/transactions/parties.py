@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import asdict
+from uuid import UUID
 
 from blinker import Signal
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from dormer.core.database import db, insert_record
 from dormer.core.search import match_search_terms
@@ -40,9 +41,11 @@ def list_parties(transaction: Transaction) -> list[Party]:
 
 def add_party(transaction: Transaction, actor: User, party_input: PartyInput) -> Party:
     record_activity(transaction, actor, f"Added {party_input.name} as {ROLE_LABELS[party_input.role]}")
-    return insert_record(
+    party = insert_record(
         Party(brokerage_id=transaction.brokerage_id, transaction_id=transaction.id, **asdict(party_input))
     )
+    _refresh_party_names(transaction.id)
+    return party
 
 
 def add_party_if_missing(transaction: Transaction, actor: User, party_input: PartyInput) -> Party:
@@ -72,6 +75,7 @@ def update_party(party: Party, actor: User, party_input: PartyInput) -> Party:
     party.phone = party_input.phone
     if db.session.is_modified(party):
         record_activity(db.session.get_one(Transaction, party.transaction_id), actor, summary)
+        _refresh_party_names(party.transaction_id)
     if is_renamed:
         party_renamed.send(party, previous_name=previous_name)
     return party
@@ -80,6 +84,7 @@ def update_party(party: Party, actor: User, party_input: PartyInput) -> Party:
 def remove_party(party: Party, actor: User) -> None:
     record_activity(db.session.get_one(Transaction, party.transaction_id), actor, f"Removed {party.name}")
     db.session.delete(party)
+    _refresh_party_names(party.transaction_id)
 
 
 def list_earlier_contacts(owner: User, search_text: str) -> Sequence[Party]:
@@ -96,3 +101,14 @@ def list_earlier_contacts(owner: User, search_text: str) -> Sequence[Party]:
     for party in db.session.scalars(statement):
         parties_by_identity.setdefault((party.name.casefold(), party.email, party.phone), party)
     return list(parties_by_identity.values())[:MAX_EARLIER_CONTACT_COUNT]
+
+
+def _refresh_party_names(transaction_id: UUID) -> None:
+    names = select(func.aggregate_strings(Party.name, " ")).filter_by(transaction_id=transaction_id)
+    # `updated_at` is kept, so that this does not conflict with an edit that is queued on a phone.
+    db.session.execute(
+        update(Transaction)
+        .filter_by(id=transaction_id)
+        .values(party_names=func.coalesce(names.scalar_subquery(), ""), updated_at=Transaction.updated_at),
+        execution_options={"synchronize_session": False},
+    )

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, func, select, true
 from sqlalchemy.orm import Bundle
 
 from dormer.core.database import db
@@ -12,7 +12,7 @@ from dormer.core.pagination import Page, paginate
 from dormer.core.search import match_search_terms
 from dormer.deadlines.models import Deadline, match_open_deadlines
 from dormer.transactions.access import match_archived_transactions, match_visible_transactions
-from dormer.transactions.models import Party, Transaction
+from dormer.transactions.models import STATUSES_BY_PRIORITY, Transaction
 from dormer.transactions.schemas import TransactionSchema
 from dormer.users.models import User
 from dormer.workflows.schemas import (
@@ -65,13 +65,18 @@ def get_overview(user: User, transaction_id: UUID) -> TransactionOverview:
 def list_overviews(user: User, query: TransactionQuery) -> Page[TransactionOverview]:
     statement = OVERVIEW_STATEMENT.where(_match_filter(user, query))
     if query.status:
-        statement = statement.where(Transaction.status == query.status)
+        # By priority rather than status, because the list's indexes have that column.
+        statement = statement.where(
+            Transaction.status_priority == STATUSES_BY_PRIORITY.index(query.status) + 1
+        )
     sort_columns = [Transaction.status_priority, Transaction.created_at, Transaction.id]
     return paginate(statement, sort_columns, query.cursor, descending=True)
 
 
 def list_archived_overviews(admin: User, query: ArchivedTransactionQuery) -> Page[TransactionOverview]:
-    statement = OVERVIEW_STATEMENT.where(match_archived_transactions(admin), _match_search(query.search))
+    statement = OVERVIEW_STATEMENT.where(
+        match_archived_transactions(admin), match_search_terms(Transaction.search_text, query.search)
+    )
     return paginate(statement, [Transaction.archived_at, Transaction.id], query.cursor, descending=True)
 
 
@@ -82,20 +87,12 @@ def count_by_status(user: User, transaction_filter: TransactionFilter) -> Transa
 
 
 def _match_filter(user: User, transaction_filter: TransactionFilter) -> ColumnElement[bool]:
-    conditions = [match_visible_transactions(user), _match_search(transaction_filter.search)]
+    conditions = [
+        match_visible_transactions(user),
+        match_search_terms(Transaction.search_text, transaction_filter.search),
+    ]
     if transaction_filter.owner_id:
         conditions.append(Transaction.owner_id == transaction_filter.owner_id)
     if transaction_filter.office_id:
         conditions.append(Transaction.office_id == transaction_filter.office_id)
     return and_(*conditions)
-
-
-def _match_search(search_text: str) -> ColumnElement[bool]:
-    """Match the address, city and MLS number, or the name of one party."""
-    if not search_text:
-        return true()
-    property_text = func.concat_ws(" ", Transaction.address, Transaction.city, Transaction.mls_number)
-    has_matching_party = exists().where(
-        Party.transaction_id == Transaction.id, match_search_terms(Party.name, search_text)
-    )
-    return or_(match_search_terms(property_text, search_text), has_matching_party)

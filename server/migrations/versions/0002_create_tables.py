@@ -966,6 +966,16 @@ def upgrade() -> None:
         sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("requires_retention", sa.Boolean(), nullable=False),
+        sa.Column("party_names", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "party_names||' '||address||coalesce(' '||city, '')||coalesce(' '||mls_number, '')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("county", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
@@ -1014,6 +1024,14 @@ def upgrade() -> None:
         "transactions",
         ["owner_id", "status_priority", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_search_text"),
+        "transactions",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "amendments",

@@ -64,6 +64,14 @@ def test_marking_for_retention_does_not_conflict_with_an_edit(create, edit, cloc
     assert edit(transaction, city="Edina").status_code == 200
 
 
+def test_adding_a_contact_does_not_conflict_with_an_edit(client, create, edit, clock):
+    transaction = create()
+    clock.shift(timedelta(seconds=1))
+    client.post(f"/transactions/{transaction['id']}/parties", json={"role": "buyer", "name": "Jordan Reyes"})
+
+    assert edit(transaction, city="Edina").status_code == 200
+
+
 def test_changing_the_zip_code_replaces_the_county_that_it_implied(create, edit):
     transaction = create(postal_code="55410", county="Hennepin")
 

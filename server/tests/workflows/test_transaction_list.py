@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from dormer.core.clock import get_now
 from tests.deadlines.factories import DeadlineFactory
 from tests.factories import OfficeFactory, UserFactory
-from tests.transactions.factories import PartyFactory, TransactionFactory
+from tests.transactions.factories import TransactionFactory
 
 
 def list_addresses(client, **query):
@@ -46,11 +46,31 @@ def test_active_transactions_come_before_newer_closed_ones(client, agent, clock)
     assert list_addresses(client) == ["under_contract", "listing", "closed", "cancelled"]
 
 
+def add_buyer(client, transaction, name):
+    return client.post(f"/transactions/{transaction.id}/parties", json={"role": "buyer", "name": name}).json
+
+
 def test_search_finds_a_client_name(client, agent):
-    PartyFactory(transaction__owner=agent, transaction__address="905 Alder Court", name="Sean O’Connor")
+    add_buyer(client, TransactionFactory(owner=agent, address="905 Alder Court"), "Sean O’Connor")
     TransactionFactory(owner=agent)
 
     assert list_addresses(client, search="o’connor sean") == ["905 Alder Court"]
+
+
+def test_search_follows_a_corrected_name(client, agent):
+    party = add_buyer(client, TransactionFactory(owner=agent, address="905 Alder Court"), "Jordan Rice")
+
+    client.put(f"/parties/{party['id']}", json={"role": "buyer", "name": "Jordan Reyes"})
+
+    assert list_addresses(client, search="reyes") == ["905 Alder Court"]
+
+
+def test_search_does_not_find_a_removed_contact(client, agent):
+    party = add_buyer(client, TransactionFactory(owner=agent), "Jordan Reyes")
+
+    client.delete(f"/parties/{party['id']}")
+
+    assert list_addresses(client, search="reyes") == []
 
 
 def test_search_finds_a_street_with_its_city(client, agent):

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { deleteTimeOfSaleItem, updateTimeOfSaleItem } from '@/api/generated/api';
@@ -7,18 +6,10 @@ import {
   ChecklistItemStatus,
   type TransactionOverview,
 } from '@/api/generated/api.schemas';
-import {
-  ChoiceField,
-  DateField,
-  FormSheet,
-  RemoveButton,
-  SelectField,
-  TextField,
-  useZodForm,
-} from '@/components/form';
+import { ChoiceField, DateField, FormSheet, RemoveButton, TextField, useZodForm } from '@/components/form';
 import { Text } from '@/components/ui';
 import { useSaveChange } from '@/components/useSaveChange';
-import { documentsQueryOptions } from '@/features/documents';
+import { DocumentField } from '@/features/documents';
 import { formatCount } from '@/lib/text';
 import { optionalTextSchema } from '@/lib/validation';
 
@@ -43,7 +34,6 @@ interface ChecklistItemSheetProps {
 
 export function ChecklistItemSheet({ transaction, item, onClose }: ChecklistItemSheetProps) {
   const saveChange = useSaveChange(onClose);
-  const documents = useQuery(documentsQueryOptions(transaction.id)).data ?? [];
   const form = useZodForm({
     schema: itemSchema,
     defaultValues: {
@@ -55,10 +45,6 @@ export function ChecklistItemSheet({ transaction, item, onClose }: ChecklistItem
     onSubmit: (input) => saveChange(updateTimeOfSaleItem(item.id, input), 'Item saved'),
   });
   const { control } = form;
-  const documentOptions = [
-    { value: null, label: 'None' },
-    ...documents.map((document) => ({ value: document.id, label: document.name })),
-  ];
 
   return (
     <FormSheet form={form} title={item.label} onClose={onClose}>
@@ -75,12 +61,12 @@ export function ChecklistItemSheet({ transaction, item, onClose }: ChecklistItem
           timezone={transaction.timezone}
         />
       )}
-      <SelectField
+      <DocumentField
         control={control}
         name="documentId"
         label="Document"
-        hint="Choose from this transaction’s documents."
-        options={documentOptions}
+        transactionId={transaction.id}
+        uploadName={item.label}
       />
       <TextField multiline control={control} name="note" label="Note" maxLength={500} />
       {item.jurisdiction === null && (

@@ -4,7 +4,8 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { listManagedMembers, listOffices } from '@/api/generated/api';
+import { listManagedMembers } from '@/api/generated/api';
+import { useOfficesQuery } from '@/api/offices';
 import { Icon, IconButton, ListRow, NoResults, QueryBoundary, SearchInput, Sheet } from '@/components/ui';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
@@ -45,22 +46,16 @@ export function OwnerFilterButton({ value, onChange }: OwnerFilterProps) {
   );
 }
 
-async function fetchOwnerFilters(search: string): Promise<OwnerFilter[]> {
-  const [offices, members] = await Promise.all([listOffices(), listManagedMembers({ search })]);
-  return [
-    ...offices.items
-      .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
-      .map(({ id, name }) => ({ label: name, officeId: id })),
-    ...members.items.map(({ id, name }) => ({ label: name, ownerId: id })),
-  ];
-}
-
 function OwnerOptions({ value, onChange }: OwnerFilterProps) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
+  const officeFilters = (useOfficesQuery().data ?? [])
+    .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()))
+    .map(({ id, name }) => ({ label: name, officeId: id }));
   const query = useQuery({
     queryKey: ['members', 'owner-filters', search],
-    queryFn: () => fetchOwnerFilters(search),
+    queryFn: async () =>
+      (await listManagedMembers({ search })).items.map(({ id, name }) => ({ label: name, ownerId: id })),
     placeholderData: keepPreviousData,
     meta: { persist: false },
   });
@@ -83,8 +78,11 @@ function OwnerOptions({ value, onChange }: OwnerFilterProps) {
       <SearchInput label="Search by name" value={searchText} onChange={setSearchText} />
       <View>
         {search === '' && renderOption(null)}
+        {officeFilters.map(renderOption)}
         <QueryBoundary query={query}>
-          {(filters) => (filters.length === 0 ? <NoResults /> : filters.map(renderOption))}
+          {(filters) =>
+            filters.length + officeFilters.length === 0 ? <NoResults /> : filters.map(renderOption)
+          }
         </QueryBoundary>
       </View>
     </>

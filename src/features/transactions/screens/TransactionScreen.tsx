@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import type { TransactionOverview } from '@/api/generated/api.schemas';
 import { EmptyState, IconButton, Screen, StackHeader, TabStrip } from '@/components/ui';
+import { TransactionOffersSection } from '@/features/offers';
 import { SyncFailureNotice } from '@/features/sync';
 import { useIsUnsentRecord } from '@/offline/useMutationQueue';
 
@@ -49,6 +50,9 @@ function TransactionDetail({ transaction }: { transaction: TransactionOverview }
       <TransactionProperty isHeader transaction={transaction} />
       <SyncFailureNotice recordId={transaction.id} />
       <NextStepCard transaction={transaction} onMarkClosed={() => setIsClosing(true)} />
+      {transaction.side === 'buyer' && transaction.status === 'listing' && !isUnsent && (
+        <TransactionOffersSection canWriteOffer transactionId={transaction.id} />
+      )}
       <TabStrip tabs={tabs} value={value} onChange={(tab) => router.setParams({ tab })} />
       {isTabAvailable ? (
         <Content transaction={transaction} />
