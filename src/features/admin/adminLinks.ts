@@ -1,7 +1,9 @@
 import Activity from 'lucide-react-native/icons/activity';
+import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Database from 'lucide-react-native/icons/database';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
@@ -120,6 +122,22 @@ export const ADMIN_LINKS: AdminLink[] = [
     description: 'Sign-ins and changes to settings',
     icon: ScrollText,
     path: '/admin/audit-log',
+    roles: ['admin'],
+  },
+  {
+    section: 'Transactions',
+    title: 'Time-of-sale rules',
+    description: 'What each city and state requires at a sale',
+    icon: ClipboardCheck,
+    path: '/admin/time-of-sale-rules',
+    roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Transactions',
+    title: 'Archived transactions',
+    description: 'Restore one that an agent deleted',
+    icon: Archive,
+    path: '/admin/archived-transactions',
     roles: ['admin'],
   },
 ];
