@@ -4,6 +4,9 @@ import { answerAlert, captureScreen, createBrokerage, getButton, getVisibleText,
 
 async function openOffer(page: Page, address: string) {
   await getButton(page, new RegExp(address)).click();
+  await page.waitForURL(/offers\/./);
+  // The list's images stay in the page, and those that were never shown never load.
+  await page.reload();
   await getButton(page, 'More actions').waitFor();
 }
 

@@ -23,6 +23,7 @@ from dormer.offers.negotiation import (
     get_transaction,
     list_term_warnings,
 )
+from dormer.offers.periods import find_stated_override
 from dormer.offers.schemas import OfferAcceptanceInput, OfferAcceptancePreview
 from dormer.offers.terms import OfferTerms
 from dormer.offers.transaction_sync import (
@@ -44,7 +45,9 @@ def preview_acceptance(version: OfferVersion, acceptance: OfferAcceptanceInput) 
     transaction = get_negotiable_transaction(version.offer)
     terms = _get_final_terms(version, acceptance)
     return OfferAcceptancePreview(
-        timeline=contract_terms.preview_timeline(transaction, terms, acceptance.accepted_on),
+        timeline=contract_terms.preview_timeline(
+            transaction, terms, acceptance.accepted_on, find_stated_override(version)
+        ),
         warnings=_list_warnings(version, terms, acceptance),
     )
 
@@ -58,7 +61,9 @@ def accept_version(version: OfferVersion, actor: User, acceptance: OfferAcceptan
     transaction = get_negotiable_transaction(offer)
     terms = _get_final_terms(version, acceptance)
     warnings = _list_warnings(version, terms, acceptance)
-    contract_terms.put_under_contract(actor, transaction, terms, acceptance.accepted_on)
+    contract_terms.put_under_contract(
+        actor, transaction, terms, acceptance.accepted_on, find_stated_override(version)
+    )
     require_cleared(warnings, acceptance.acknowledged_warning_codes)
 
     offer.status = OfferStatus.ACCEPTED

@@ -1,7 +1,7 @@
 """Renders the document that carries an offer's terms: the built-in agreement, or a summary of terms."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from dormer.addresses.states import MANDATORY_FORM_STATE_NAMES
 from dormer.deadlines.counting_rules import END_OF_DAY, CountingRule
@@ -36,6 +36,8 @@ SUMMARY_NOTICE = "You’ll get a summary of terms, not a contract."
 class Agreement:
     parts: list[PacketPart]
     is_summary: bool = False
+    # Empty unless the built-in agreement states them.
+    counting_rules: dict[DeadlineType, CountingRule] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -74,12 +76,13 @@ def render_agreement(offer: Offer, terms: OfferTerms, version_number: int) -> Ag
     form_parts = fill_offer_forms(form_set, terms)
     if form_set.replaces_built_in_agreement:
         return Agreement([*form_parts, _render_notices(terms, version_number, form_set)])
-    html = render_agreement_html(terms, offer.timezone, version_number, resolve_counting_rules(offer, terms))
+    counting_rules = resolve_counting_rules(offer, terms)
+    html = render_agreement_html(terms, offer.timezone, version_number, counting_rules)
     rendered_pdf = convert_html_to_pdf(html)
     built_in_part = PacketPart(
         "Purchase agreement", rendered_pdf.content, list_signer_positions(rendered_pdf)
     )
-    return Agreement([built_in_part, *form_parts])
+    return Agreement([built_in_part, *form_parts], counting_rules=counting_rules)
 
 
 def render_agreement_html(

@@ -96,6 +96,8 @@ class OfferVersion(TermsMixin, TenantRecord):
     failure_message: Mapped[str | None]
     # The packet holds a summary of terms in place of a contract.
     is_summary: Mapped[bool] = mapped_column(default=False)
+    # The `CountingRule` that the built-in agreement states for each period, by deadline type.
+    counting_rules_json: Mapped[dict[str, Any]] = mapped_column(default=dict)
     # The packet, or the other side's PDF of a counter.
     file_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_files.id"), index=True)
     signer_positions_json: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)

@@ -13,7 +13,7 @@ from dormer.offers.access import select_offers, select_visible_offers
 from dormer.offers.buyers import get_buyer_names
 from dormer.offers.changes import TermChange, list_term_changes
 from dormer.offers.contract_terms import find_contract_terms, overlay_transaction
-from dormer.offers.descriptions import describe_contingency, describe_financing, describe_terms
+from dormer.offers.descriptions import describe_contingency, describe_terms
 from dormer.offers.drafts import is_deletable, is_editable
 from dormer.offers.models import (
     AWAITING_ANSWER_STATUSES,
@@ -101,13 +101,10 @@ def summarize_offer(offer: Offer, current_terms: OfferTerms | None = None) -> Of
         mls_number=offer.mls_number,
         listing_id=offer.listing_id,
         has_photo=listing is not None and listing.has_photo,
-        bedroom_count=listing.bedroom_count if listing else None,
-        bathroom_count=listing.bathroom_count if listing else None,
         buyers=[buyer.name for buyer in terms.buyers if buyer.name],
         price_cents=terms.price_cents,
         earnest_cents=terms.earnest_cents,
         financing=terms.financing,
-        financing_label=describe_financing(terms),
         contingencies=list(get_contingency_day_counts(terms)),
         close_date=terms.close_date,
         expires_at=counter.terms.expires_at if counter else terms.expires_at,

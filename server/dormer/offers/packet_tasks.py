@@ -13,11 +13,12 @@ from dormer.files.models import PDF_MIME_TYPE, StoredFile
 from dormer.files.service import read_file_as_pdf, store_generated_file
 from dormer.files.signer_positions import serialize_positions
 from dormer.offers.access import select_offers
-from dormer.offers.agreement import FormsChangedError, render_agreement
+from dormer.offers.agreement import Agreement, FormsChangedError, render_agreement
 from dormer.offers.documents import PACKET_DOCUMENTS_ADAPTER
 from dormer.offers.events import publish_offer_change
 from dormer.offers.models import LOST_STATUSES, Offer, OfferSide, OfferStatus, OfferVersion, PacketStatus
 from dormer.offers.packet import Cover, Packet, PacketPart, UnreadablePartError, assemble_packet
+from dormer.offers.periods import COUNTING_RULES_ADAPTER
 from dormer.offers.version_history import find_last_exchanged_version
 
 RETRY_DELAY = timedelta(seconds=30)
@@ -33,7 +34,7 @@ def build_packet(offer_version_id: UUID) -> None:
         return
     version = next(version for version in offer.versions if version.id == offer_version_id)
     try:
-        packet, version.is_summary = render_packet(version)
+        packet, agreement = render_packet(version)
     except UnreadablePartError as error:
         version.packet_status = PacketStatus.FAILED
         version.failure_message = f"“{error.title}” couldn’t be read. Upload another copy and generate again."
@@ -45,6 +46,10 @@ def build_packet(offer_version_id: UUID) -> None:
     else:
         version.file = store_generated_file(offer.brokerage_id, packet.content, PDF_MIME_TYPE)
         version.signer_positions_json = serialize_positions(packet.signer_positions)
+        version.is_summary = agreement.is_summary
+        version.counting_rules_json = COUNTING_RULES_ADAPTER.dump_python(
+            agreement.counting_rules, mode="json"
+        )
         version.packet_status = PacketStatus.READY
         # The agent may have changed the status while the packet was rendered.
         db.session.refresh(offer, ["status"], with_for_update=True)
@@ -53,8 +58,7 @@ def build_packet(offer_version_id: UUID) -> None:
     publish_offer_change(offer)
 
 
-def render_packet(version: OfferVersion) -> tuple[Packet, bool]:
-    """Return the packet, and whether it holds a summary of terms in place of a contract."""
+def render_packet(version: OfferVersion) -> tuple[Packet, Agreement]:
     offer, terms = version.offer, version.terms
     documents = PACKET_DOCUMENTS_ADAPTER.validate_python(version.documents_json)
     attachments = [_read_attachment(item.title, item.file_id) for item in documents if item.file_id]
@@ -74,7 +78,7 @@ def render_packet(version: OfferVersion) -> tuple[Packet, bool]:
         pending_titles=[document.title for document in documents if document.file_id is None],
         previous_terms=previous_version.terms if previous_version else None,
     )
-    return assemble_packet(cover, [*agreement.parts, *attachments]), agreement.is_summary
+    return assemble_packet(cover, [*agreement.parts, *attachments]), agreement
 
 
 def _read_attachment(title: str, file_id: UUID) -> PacketPart:

@@ -1,18 +1,22 @@
 """The contract periods that a set of terms creates, and how each is counted."""
 
+from dataclasses import fields
 from uuid import UUID
+
+from pydantic import TypeAdapter
 
 from dormer.deadlines.counting_rules import CountingOverride, CountingRule, resolve_counting_rule
 from dormer.deadlines.models import DeadlineAnchor, DeadlineType
 from dormer.deadlines.office_rules import find_office_override
 from dormer.deadlines.periods import CLOSING_DISCLOSURE_PERIOD, WALKTHROUGH_PERIOD
 from dormer.deadlines.timeline_schemas import TimelinePeriod
-from dormer.offers.models import Offer
+from dormer.offers.models import Offer, OfferSide, OfferVersion
 from dormer.offers.terms import OfferTerms, get_contingency_day_counts, is_financed
 from dormer.offers.texas_periods import get_fixed_periods
 
 # TREC 20-19 ¶5A.
 TEXAS_OPTION_FEE_DAY_COUNT = 3
+COUNTING_RULES_ADAPTER = TypeAdapter(dict[DeadlineType, CountingRule])
 
 
 def get_acceptance_day_counts(terms: OfferTerms) -> dict[DeadlineType, int]:
@@ -70,3 +74,25 @@ def resolve_counting_rules(
         )
         for deadline_type, day_count in get_acceptance_day_counts(terms).items()
     }
+
+
+def find_stated_override(version: OfferVersion) -> CountingOverride | None:
+    """Return the counting that the agreement states, where the office's rules have changed since.
+
+    A seller's counter is counted like the buyers' version that it amends.
+    """
+    offer = version.offer
+    written_version = next(
+        other
+        for other in reversed(offer.versions)
+        if other is version or (other.number < version.number and other.exchanged_at)
+        if other.author_side == OfferSide.BUYER
+    )
+    stated_rules = COUNTING_RULES_ADAPTER.validate_python(written_version.counting_rules_json)
+    current_rules = resolve_counting_rules(offer, written_version.terms)
+    stated_values = {}
+    for field in fields(CountingRule):
+        values = {getattr(rule, field.name) for rule in stated_rules.values()}
+        if len(values) == 1 and values != {getattr(rule, field.name) for rule in current_rules.values()}:
+            stated_values[field.name] = values.pop()
+    return CountingOverride(**stated_values) if stated_values else None

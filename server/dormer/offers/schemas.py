@@ -56,13 +56,10 @@ class OfferSummary:
     mls_number: str | None
     listing_id: UUID | None
     has_photo: bool
-    bedroom_count: int | None
-    bathroom_count: int | None
     buyers: list[str]
     price_cents: int | None
     earnest_cents: int | None
     financing: FinancingType | None
-    financing_label: str | None
     contingencies: list[ContingencyKind]
     close_date: date | None
     # Of the seller's counter, while one is open.

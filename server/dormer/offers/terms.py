@@ -13,7 +13,7 @@ from dormer.core.fields import Cents, LongText, StateCode
 
 # 42 U.S.C. 4852d covers housing built before this year.
 LEAD_PAINT_BAN_YEAR = 1978
-MIN_PLAUSIBLE_YEAR_BUILT = 1600
+PLAUSIBLE_YEARS_BUILT = range(1600, 2100)
 
 
 class BoundedIntegerField(fields.Integer):
@@ -233,7 +233,7 @@ def is_financed(terms: OfferTerms) -> bool:
 
 def is_year_built_known(year_built: int | None) -> bool:
     """MLS feeds send 0, 1 or 9999 for an unknown year."""
-    return year_built is not None and MIN_PLAUSIBLE_YEAR_BUILT <= year_built < 9999
+    return year_built in PLAUSIBLE_YEARS_BUILT
 
 
 def is_lead_paint_regulated(offer_property: OfferProperty) -> bool:

@@ -1705,6 +1705,7 @@ def upgrade() -> None:
         ),
         sa.Column("failure_message", sa.Text(), nullable=True),
         sa.Column("is_summary", sa.Boolean(), nullable=False),
+        sa.Column("counting_rules_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("file_id", sa.Uuid(), nullable=True),
         sa.Column("signer_positions_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("signed_file_id", sa.Uuid(), nullable=True),

@@ -3,6 +3,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from dormer.core.database import db
+from dormer.deadlines.models import OfficeCountingRule
 from dormer.offers.expiry_tasks import process_offer_expiry
 from tests.buyer_agreements.factories import BuyerAgreementFactory
 from tests.files.contents import build_upload, make_pdf
@@ -95,6 +97,21 @@ def test_texas_timeline_follows_the_periods_of_its_forms(client, agent):
     due_dates = get_due_dates(client, offer)
     assert (due_dates["option"], due_dates["appraisal"]) == ("2027-01-18", "2027-02-23")
     assert "inspection" not in due_dates
+
+
+def test_timeline_counts_as_the_agreement_states_after_the_office_rule_changes(client, agent, offer):
+    offer = record_counter(client, offer, priceCents=490_000_00)
+    db.session.add(
+        OfficeCountingRule(
+            brokerage_id=agent.brokerage_id, office_id=agent.office_id, state_code="MN", rolls_forward=True
+        )
+    )
+    db.session.commit()
+
+    accept_offer(client, offer)
+
+    # A Sunday, which the new rule would move to Monday.
+    assert get_due_dates(client, offer)["title"] == "2027-01-31"
 
 
 def test_preview_changes_nothing(client, offer):

@@ -4,6 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import House from 'lucide-react-native/icons/house';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -92,6 +93,11 @@ export function OfferActionSheets({ offer, sheetName, onChange }: OfferActionShe
           label: 'Same terms, another home',
           icon: CopyPlus,
           onPress: () => startOffer({ sourceOfferId: offer.id }),
+        },
+        offer.status === 'accepted' && {
+          label: 'Contract and amendments',
+          icon: FilePenLine,
+          onPress: () => router.push(`/transactions/${offer.transactionId}/contract`),
         },
         offer.transactionId !== null && {
           label: 'Open the transaction',

@@ -4,13 +4,7 @@ import { formatCents } from '@/lib/money';
 
 import { describeOffer, STATUS_TAGS } from '../offerText';
 
-function listFigures({
-  status,
-  priceCents,
-  earnestCents,
-  counterPriceCents,
-  financingLabel,
-}: OfferDetail): Figure[] {
+function listFigures({ status, priceCents, earnestCents, counterPriceCents }: OfferDetail): Figure[] {
   if (!priceCents) return [];
   const price = formatCents(priceCents);
   if (counterPriceCents !== null) {
@@ -20,7 +14,7 @@ function listFigures({
     ];
   }
   return [
-    { value: price, label: status === 'accepted' ? 'Contract price' : (financingLabel ?? 'Price') },
+    { value: price, label: status === 'accepted' ? 'Contract price' : 'Offer price' },
     { value: formatCents(earnestCents ?? 0), label: 'Earnest money' },
   ];
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import type { OfferDetail, TermLine } from '@/api/generated/api.schemas';
-import { Column, ListGroup, Section, Text, ValueRow } from '@/components/ui';
+import { ListGroup, Section, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { findVersion } from '../offerVersions';
@@ -9,6 +10,12 @@ import { findVersion } from '../offerVersions';
 const KEY_FIELDS = ['priceCents', 'escalationCapCents', 'sellerConcessionCents', 'financing', 'closeDate'];
 // A longer value reads better under its label than beside it.
 const MAX_INLINE_LENGTH = 30;
+const INLINE_LAYOUT: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  columnGap: spacing.sm,
+};
 
 function isKeyLine({ field }: TermLine): boolean {
   return KEY_FIELDS.includes(field) || field.startsWith('contingencies.');
@@ -21,12 +28,14 @@ function getTitle(offer: OfferDetail): string {
 }
 
 function TermRow({ label, text }: { label: string; text: string }) {
-  if (text.length <= MAX_INLINE_LENGTH) return <ValueRow label={label} value={text} />;
+  const layout = text.length <= MAX_INLINE_LENGTH ? INLINE_LAYOUT : undefined;
   return (
-    <Column accessible gap="none" style={{ paddingVertical: spacing.md }}>
+    <View accessible style={[{ paddingVertical: spacing.md }, layout]}>
       <Text color="foregroundMuted">{label}</Text>
-      <Text variant="bodyStrong">{text}</Text>
-    </Column>
+      <Text variant="bodyMedium" color="foregroundStrong">
+        {text}
+      </Text>
+    </View>
   );
 }
 

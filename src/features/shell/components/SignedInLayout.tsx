@@ -7,6 +7,7 @@ import { useSocketConnection, useSocketInvalidation } from '@/api/socket';
 import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
 import { useDeadlineSync } from '@/features/deadlines';
+import { useOfferSync } from '@/features/offers';
 import { useOfflineTransactions } from '@/features/transactions';
 import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
 import { UserQueryProvider } from '@/offline/UserQueryProvider';
@@ -43,6 +44,7 @@ function SignedInStack() {
   useSocketConnection();
   useSocketInvalidation('member:changed', currentUserQueryOptions.queryKey);
   useDeadlineSync();
+  useOfferSync();
   useOfflineTransactions();
   return (
     <Stack screenOptions={stackOptions}>
