@@ -24,6 +24,17 @@ def _render_pdf(html: str) -> AgreementPdf:
     )
 
 
+def _fill_signature_lines(html: str, agreement: BuyerAgreement) -> str:
+    buyer_names = {f"buyer-{index}": buyer.name for index, buyer in enumerate(agreement.buyers)}
+    for signer_key, name in {**buyer_names, "agent-0": agreement.owner.name}.items():
+        for kind, text in (("signature", f"/s/ {name}"), ("date", f"{agreement.starts_on:%m/%d/%Y}")):
+            line_start = f'id="{kind}-{signer_key}">'
+            html = html.replace(
+                line_start, f'{line_start}<div style="padding-top: 16pt; font-size: 11pt">{text}</div>'
+            )
+    return html
+
+
 def _build_buyer(name: str, index: int) -> AgreementBuyer:
     return AgreementBuyer(
         name=name, email=f"{name.lower().replace(' ', '.')}@example.com", phone=f"+1952555014{index}"
@@ -50,6 +61,9 @@ def seed_buyer_agreements(context: SeedContext) -> None:
                 created_at=context.get_instant(start_offset, 0),
             )
         )
-        store_agreement_pdf(agreement, _render_pdf(render_agreement_html(agreement)))
+        html = render_agreement_html(agreement)
+        store_agreement_pdf(
+            agreement, _render_pdf(_fill_signature_lines(html, agreement) if is_signed else html)
+        )
         if is_signed:
             agreement.signed_file, agreement.signed_at = agreement.file, context.get_instant(start_offset, 15)

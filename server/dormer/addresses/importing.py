@@ -1,6 +1,7 @@
 """Loads street addresses from a CSV file in OpenAddresses columns."""
 
 import csv
+import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
@@ -77,7 +78,9 @@ def import_addresses(lines: Iterable[str], default_state_code: str | None = None
 def _parse_row(csv_row: Mapping[str, str], default_state_code: str | None) -> _AddressRow:
     if None in csv_row:
         raise _UnusableRowError("more values than columns")
-    number, street, city, region, postcode = (" ".join(csv_row[name].split()) for name in REQUIRED_COLUMNS)
+    number, street, city, region, postcode = (
+        " ".join(unicodedata.normalize("NFC", csv_row[name]).split()) for name in REQUIRED_COLUMNS
+    )
     house_number = parse_house_number(number)
     if house_number is None or house_number == "0" or not street:
         raise _UnusableRowError("no NUMBER or STREET")

@@ -35,6 +35,7 @@ def suggest(client, search):
         ("90,ST CLAIR AV", "90 saint clair", "90 St Clair Avenue"),
         ("321,FIRST ST", "321 1st", "321 First Street"),
         ("7,Cañada Road", "7 canada", "7 Cañada Road"),
+        ("7,CAN\u0303ADA RD", "7 cañada", "7 Cañada Road"),
     ],
 )
 def test_suggestions_forgive_spelling(client, row, search, expected_address):

@@ -4,9 +4,12 @@ import json
 
 import pytest
 
+from dormer.core.database import db
 from dormer.integrations.mls.client import MlsVendor
+from dormer.offers.approvals import approve_agreement
 from tests.files.contents import make_image, make_pdf
 from tests.listings.loopback_mls import connect_loopback_mls
+from tests.offers.requests import generate_version, open_packet, read_row, update_document, write_draft
 
 
 def look_up(client, mls_number):
@@ -100,3 +103,27 @@ def test_sample_with_a_fractional_number(client, mls, sample_feed):
     next(record for record in mls.records if record["ListingKey"] == "TSTQUIRK00001")["ListingId"] = "1"
 
     assert look_up(client, "1").json["daysOnMarket"] == 12
+
+
+@pytest.mark.samples
+def test_sample_listing_becomes_an_offer_packet(client, admin, sample_feed):
+    sample_feed(originating_system_name="mred")
+    approve_agreement(admin)
+    db.session.commit()
+    draft = write_draft(client, "11111")
+    # The home was built in 1965, and the listing attaches no lead disclosure.
+    draft = update_document(client, draft, "Lead-based paint disclosure", isPendingUpload=True).json
+
+    pages = open_packet(client, generate_version(client, draft)).pages
+
+    labels = ["Address", "Seller", "Buyer", "County", "Parcel number", "Purchase price"]
+    assert {
+        label: next(filter(None, (read_row(page, label) for page in pages)), None) for label in labels
+    } == {
+        "Address": "1234 W 1st Place, Oak Lawn, CA 01234",
+        "Seller": "Bill",
+        "Buyer": "Jordan Reyes",
+        "County": "Cook",
+        "Parcel number": "24151160240000",
+        "Purchase price": "$195,000",
+    }

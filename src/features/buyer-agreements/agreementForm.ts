@@ -51,6 +51,11 @@ export const agreementSchema = z
 
 export type AgreementValues = z.input<typeof agreementSchema>;
 
+/** A term includes both its first and its last day. */
+export function calculateLastDay(startsOn: string, termDayCount: number): string {
+  return addCalendarDays(startsOn, termDayCount - 1);
+}
+
 export function buildBuyerValues(name = ''): AgreementValues['buyers'][number] {
   return { name, email: '', phone: '' };
 }
@@ -64,7 +69,7 @@ export function buildNewValues(office: Office, buyerNames: string[]): AgreementV
     compensationBasisPoints: null,
     compensationCents: null,
     startsOn: today,
-    expiresOn: addCalendarDays(today, DEFAULT_TERM_DAY_COUNT),
+    expiresOn: calculateLastDay(today, DEFAULT_TERM_DAY_COUNT),
     isExclusive: true,
     stateCode: office.stateCode,
     searchArea: '',
@@ -98,6 +103,6 @@ export function buildEditValues(agreement: BuyerAgreement): AgreementValues {
 /** The same terms and length, starting when the earlier agreement stops. */
 export function buildRenewalValues(agreement: BuyerAgreement, today: string): AgreementValues {
   const startsOn = agreement.status === 'signed' ? addCalendarDays(agreement.expiresOn, 1) : today;
-  const termDayCount = countDaysBetween(agreement.startsOn, agreement.expiresOn);
-  return { ...buildEditValues(agreement), startsOn, expiresOn: addCalendarDays(startsOn, termDayCount) };
+  const termDayCount = countDaysBetween(agreement.startsOn, agreement.expiresOn) + 1;
+  return { ...buildEditValues(agreement), startsOn, expiresOn: calculateLastDay(startsOn, termDayCount) };
 }

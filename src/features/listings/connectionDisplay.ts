@@ -71,5 +71,7 @@ export const TEST_FAILURE_TEXTS: Record<TestFailure, { problem: string; advice: 
 
 export function getConnectionTag({ testedAt, testFailure }: MlsConnection): TagProps {
   if (testedAt === null) return { label: 'Not tested', tone: 'pending' };
-  return testFailure ? { label: 'Test failed', tone: 'negative' } : { label: 'Working', tone: 'positive' };
+  return testFailure
+    ? { label: 'Test failed', tone: 'negative' }
+    : { label: 'Test passed', tone: 'positive' };
 }

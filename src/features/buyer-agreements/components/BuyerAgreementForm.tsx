@@ -16,11 +16,10 @@ import {
 } from '@/components/form';
 import { Chip, navigateBack, Row, Screen, Section, showSuccess, StackHeader } from '@/components/ui';
 import { StateField } from '@/features/addresses';
-import { addCalendarDays } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
 import { AGREEMENT_ERROR_MESSAGES } from '../agreementDisplay';
-import { agreementSchema, type AgreementValues } from '../agreementForm';
+import { agreementSchema, type AgreementValues, calculateLastDay } from '../agreementForm';
 import { BuyerFields } from './BuyerFields';
 import { useSaveBuyerAgreementMutation } from '../hooks/useBuyerAgreements';
 
@@ -101,7 +100,7 @@ export function BuyerAgreementForm({ title, defaultValues, agreementId }: BuyerA
         {startsOn ? (
           <Row wrap role="radiogroup" aria-label="Length">
             {TERM_DAY_COUNTS.map((dayCount) => {
-              const lastDay = addCalendarDays(startsOn, dayCount);
+              const lastDay = calculateLastDay(startsOn, dayCount);
               return (
                 <Chip
                   key={dayCount}

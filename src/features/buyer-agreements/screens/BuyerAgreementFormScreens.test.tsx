@@ -2,12 +2,17 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { router } from 'expo-router';
 
 import { mockError, mockResponse } from '@test/api';
+import { buildCurrentUser } from '@test/factories';
 import { buildBuyerAgreement } from '@test/factories/buyerAgreements';
 import { renderScreen } from '@test/render';
 
 import { describeAgreement, getStatusTag } from '../agreementDisplay';
 import { buildRenewalValues } from '../agreementForm';
 import { EditBuyerAgreementScreen, NewBuyerAgreementScreen } from './BuyerAgreementFormScreens';
+
+beforeEach(() => {
+  mockResponse('get', '/me', buildCurrentUser());
+});
 
 function renderNewAgreement() {
   renderScreen(<NewBuyerAgreementScreen />, { routeParams: { buyerNames: 'Jordan Reyes|Sam Reyes' } });
