@@ -6,7 +6,9 @@ const THEME_SETTLE_MS = 300;
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}): Promise<void> {
   if (!isLoading)
     await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_SETTLE_MS);

@@ -10,6 +10,7 @@ from sqlalchemy import select
 from dormer.core.clock import get_now
 from dormer.core.database import db
 from dormer.core.phone_numbers import format_phone_number
+from dormer.deadlines.models import Deadline
 from dormer.documents.access import select_visible_documents
 from dormer.documents.models import TransactionDocument
 from dormer.files.file_names import build_file_name
@@ -53,6 +54,9 @@ def _render_summary(
     user: User, transaction: Transaction, documents_by_path: Mapping[str, TransactionDocument]
 ) -> bytes:
     parties = select(Party).filter_by(transaction_id=transaction.id).order_by(Party.created_at)
+    deadlines = (
+        select(Deadline).filter_by(transaction_id=transaction.id, cancelled_at=None).order_by(Deadline.due_at)
+    )
     activities = (
         select(TransactionActivity)
         .filter_by(transaction_id=transaction.id)
@@ -65,6 +69,7 @@ def _render_summary(
         exported_by=user,
         exported_at=get_now(),
         parties=db.session.scalars(parties).all(),
+        deadlines=db.session.scalars(deadlines).all(),
         documents_by_path=documents_by_path,
         activities=db.session.scalars(activities).all(),
         format_phone_number=format_phone_number,

@@ -1,10 +1,11 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
 import pdfplumber
 
 from dormer.core.clock import get_now
+from tests.deadlines.factories import DeadlineFactory
 from tests.documents.factories import TransactionDocumentFactory
 from tests.files.contents import make_pdf
 from tests.transactions.factories import PartyFactory
@@ -12,6 +13,11 @@ from tests.transactions.factories import PartyFactory
 
 def export_archive(client, transaction):
     return ZipFile(BytesIO(client.get(f"/transactions/{transaction.id}/export").data))
+
+
+def read_summary_lines(client, transaction):
+    with pdfplumber.open(BytesIO(export_archive(client, transaction).read("Summary.pdf"))) as pdf:
+        return pdf.pages[0].extract_text().splitlines()
 
 
 def test_equally_named_documents_are_both_exported(client, transaction, upload, clock):
@@ -39,7 +45,16 @@ def test_summary_lists_facts_contacts_and_activity(client, transaction, upload):
     PartyFactory(transaction=transaction, name="Linh Nguyễn", phone="+16125550142")
     upload(make_pdf(), name="Survey")
 
-    with pdfplumber.open(BytesIO(export_archive(client, transaction).read("Summary.pdf"))) as pdf:
-        lines = pdf.pages[0].extract_text().splitlines()
+    lines = read_summary_lines(client, transaction)
 
     assert {"Price $492,500", "Buyer Linh Nguyễn · (612) 555-0142", "Added the document Survey"} <= set(lines)
+
+
+def test_summary_dates_deadlines_at_the_property(client, transaction):
+    DeadlineFactory(
+        transaction=transaction, title="Appraisal", due_at=datetime(2027, 1, 20, 5, 59, tzinfo=UTC)
+    )
+
+    lines = read_summary_lines(client, transaction)
+
+    assert "Appraisal Tuesday, January 19, 2027 at 11:59 PM CST · Open" in lines

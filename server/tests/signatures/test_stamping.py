@@ -2,8 +2,9 @@ from io import BytesIO
 
 import pikepdf
 import pytest
+from PIL import ImageChops
 
-from dormer.files.pdfs import render_pdf_page, save_pdf
+from dormer.files.pdfs import merge_pdfs, render_pdf_page, save_pdf
 from dormer.files.signer_positions import PositionKind, SignerPosition, SignerRole
 from dormer.signatures.marks import Mark, MarkPoint
 from dormer.signatures.stamping import Stamp, stamp_pdf
@@ -31,7 +32,10 @@ def make_blank_pdf(**page_entries):
 
 
 def assert_ink_starts_in_position(content):
-    image = open_image(render_pdf_page(content, 1, 1000)).convert("L")
+    assert_marks_start_in_position(open_image(render_pdf_page(content, 1, 1000)).convert("L"))
+
+
+def assert_marks_start_in_position(image):
     left, top, right, bottom = image.point(lambda level: 255 * (level < 200)).getbbox()
     assert 0.6 <= left / image.width < 0.62
     assert right / image.width <= 0.905
@@ -69,3 +73,24 @@ def test_form_fields_cannot_be_edited_after_signing():
 
     with pikepdf.open(BytesIO(content)) as pdf:
         assert list(pdf.pages[0].get("/Annots", [])) == []
+
+
+@pytest.mark.samples
+@pytest.mark.parametrize(
+    "path",
+    [
+        "uploads/epa_lead_encrypted_empty_password.pdf",
+        "uploads/hud1_acroform.pdf",
+        "uploads/scanned_ccitt.pdf",
+        "forms/colorado-cbs1-contract.pdf",
+        "forms/texas-20-19-contract.pdf",
+    ],
+)
+def test_signing_a_real_pdf_changes_only_the_position(samples_directory, path):
+    content = (samples_directory / path).read_bytes()
+    flattened_page, signed_page = (
+        open_image(render_pdf_page(version, 1, 1000)).convert("L")
+        for version in (merge_pdfs([content]), stamp_pdf(content, [Stamp(POSITION, DRAWN_MARK)]))
+    )
+
+    assert_marks_start_in_position(ImageChops.invert(ImageChops.difference(flattened_page, signed_page)))

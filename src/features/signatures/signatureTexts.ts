@@ -1,7 +1,16 @@
 import type { ErrorMessages } from '@/api/errors';
-import type { SignatureRequest, Signer, SignerPositionKind, SignerRole } from '@/api/generated/api.schemas';
+import type {
+  SignatureRequest,
+  Signer,
+  SignerPosition,
+  SignerPositionKind,
+  SignerRole,
+} from '@/api/generated/api.schemas';
 import type { TagProps } from '@/components/ui';
 import { formatInstant } from '@/lib/dates';
+import { joinWithAnd } from '@/lib/text';
+
+const MAX_LISTED_PAGE_COUNT = 5;
 
 export const SIGNATURE_ERROR_MESSAGES = {
   signature_subject_changed: 'The document or its signers have changed. Go back and start again.',
@@ -52,4 +61,11 @@ export function describeSigner(signer: Signer, timezone: string): string {
   if (signer.viewedAt) return `Opened ${formatInstant(signer.viewedAt, timezone)}`;
   if (signer.linkSentAt) return `Link sent ${formatInstant(signer.linkSentAt, timezone)}`;
   return 'Signs in person';
+}
+
+/** Returns `page 5`, `pages 2 and 5`, or `12 pages` when a list would be long. */
+export function describePages(positions: readonly SignerPosition[]): string {
+  const pageNumbers = [...new Set(positions.map(({ pageNumber }) => pageNumber))].sort((a, b) => a - b);
+  if (pageNumbers.length > MAX_LISTED_PAGE_COUNT) return `${pageNumbers.length} pages`;
+  return `${pageNumbers.length === 1 ? 'page' : 'pages'} ${joinWithAnd(pageNumbers.map(String))}`;
 }

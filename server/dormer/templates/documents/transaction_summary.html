@@ -27,6 +27,15 @@
 </table>
 {% endif %}
 
+{% if deadlines %}
+<h2>Deadlines</h2>
+<table class="facts">
+  {% for deadline in deadlines %}
+  {{ fact_row(deadline.title, (deadline.due_at | instant(transaction.timezone) if deadline.due_at else "No date yet") ~ (" · Done" if deadline.done_at else " · Open")) }}
+  {% endfor %}
+</table>
+{% endif %}
+
 {% if documents_by_path %}
 <h2>Documents</h2>
 <table>

@@ -31,9 +31,11 @@
   <h2>1. Read the document</h2>
   <a href="{{ token }}/content" download>Download</a>
 </div>
-<p class="hint">{{ page_count }} {{ "page" if page_count == 1 else "pages" }}. The places where you’ll sign are marked in blue. Pinch to zoom.</p>
+<p class="hint">{{ page_count }} {{ "page" if page_count == 1 else "pages" }}. You’ll sign in the blue boxes, on
+  {% for page_number in positions | map(attribute="page_number") | unique | sort %}<a href="#page-{{ page_number }}">page {{ page_number }}</a>{{ ", " if not loop.last }}{% endfor %}.
+  Pinch to zoom.</p>
 {% for page_number in range(1, page_count + 1) %}
-<figure>
+<figure id="page-{{ page_number }}">
   <div class="page">
     <img src="{{ token }}/pages/{{ page_number }}" alt="Page {{ page_number }} of {{ page_count }}" loading="lazy">
     <svg aria-hidden="true">

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { type ErrorMessages, getErrorMessage, isTransientError } from '@/api/errors';
+import { type ErrorMessages, getErrorCode, getErrorMessage, isTransientError } from '@/api/errors';
 import { Field } from '@/components/form';
 import { Banner, Button, IconTile, Input, ListRow, OfflineBanner, ProgressBar, Sheet } from '@/components/ui';
 
@@ -38,6 +38,7 @@ export function FileUploadSheet<Data>(props: FileUploadSheetProps<Data>) {
   const defaultName = getDefaultName(selection);
   // An error belongs to the files that caused it.
   const error = upload.variables?.files === selection?.files ? upload.error : null;
+  const isFileRefused = (getErrorCode(error) ?? '') in FILE_ERROR_MESSAGES;
 
   function startUpload() {
     if (selection)
@@ -61,7 +62,7 @@ export function FileUploadSheet<Data>(props: FileUploadSheetProps<Data>) {
       <Button
         label={getButtonLabel()}
         isLoading={upload.isPending}
-        disabled={picker.isPicking}
+        disabled={picker.isPicking || isFileRefused}
         onPress={startUpload}
       />
     </>

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
-import { ActivityIndicator, View } from 'react-native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { ActivityIndicator } from 'react-native';
 
 import { Button, Column, Icon, IconButton, IconTile, ListRow, Row, Text, Touchable } from '@/components/ui';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -42,17 +42,18 @@ export function SelectionPreview({ picker, selection, isLocked }: SelectionPrevi
   return (
     <Row wrap align="flex-start">
       {files.map((file, index) => (
-        <Column key={file.uri} gap="xs" align="center">
+        <Column key={file.uri} gap="none">
           <Image source={{ uri: file.uri }} accessibilityLabel="" style={styles.tile} />
-          <Text variant="caption">Page {index + 1}</Text>
-          <View style={styles.removeButton}>
+          <Row gap="none" justify="space-between" style={styles.caption}>
+            <Text variant="caption">Page {index + 1}</Text>
             <IconButton
-              icon={X}
+              icon={Trash}
+              variant="plain"
               label={`Remove page ${index + 1}`}
               disabled={isLocked}
               onPress={() => picker.removeFile(index)}
             />
-          </View>
+          </Row>
         </Column>
       ))}
       <Touchable
@@ -72,5 +73,5 @@ export function SelectionPreview({ picker, selection, isLocked }: SelectionPrevi
 const useStyles = createStylesHook((colors) => ({
   tile: { width: 112, height: 144, borderRadius: radii.tile, borderWidth: 1, borderColor: colors.outline },
   addTile: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, borderStyle: 'dashed' },
-  removeButton: { position: 'absolute', top: 2, right: 2 },
+  caption: { paddingLeft: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { PageList, type PageSize } from '@/features/files';
 import { spacing } from '@/theme';
 
 import { createPosition, isPositionOf, repeatOnEveryPage, type SignerReference } from '../positions';
-import { KIND_LABELS } from '../signatureTexts';
+import { describePages, KIND_LABELS } from '../signatureTexts';
 import { EditablePositionBox, PositionBox } from './PositionBox';
 
 // A finger that travels further is scrolling.
@@ -38,6 +38,13 @@ export function PositionEditor(props: PositionEditorProps) {
     lastPosition?.kind === 'initials'
       ? repeatOnEveryPage(lastPosition, pageCount, [...fixedPositions, ...addedPositions])
       : [];
+  const ownFixedPositions = fixedPositions.filter(
+    (position) => selectedSigner && isPositionOf(position, selectedSigner),
+  );
+  const hint =
+    selectedSigner && ownFixedPositions.length > 0 && addedPositions.length === 0
+      ? `${selectedSigner.name} already signs on ${describePages(ownFixedPositions)}. Tap a page to add more, such as on a disclosure.`
+      : 'Tap the page to add a box. Drag a box to move it, or tap it to remove it.';
 
   function renderOverlay(pageNumber: number, pageSize: PageSize) {
     const tapGesture = Gesture.Tap()
@@ -96,9 +103,7 @@ export function PositionEditor(props: PositionEditorProps) {
               onPress={() => onChange([...addedPositions, ...repeatedInitials])}
             />
           ) : (
-            <Text variant="caption">
-              Tap the page to add a box. Drag a box to move it, or tap it to remove it.
-            </Text>
+            <Text variant="caption">{hint}</Text>
           )}
         </Row>
       </Column>

@@ -8,7 +8,7 @@ import { FormError, SubmitButton, SwitchField, useDiscardGuard, useZodForm } fro
 import { Button, Card, ProgressSegments, Row, Screen, StackHeader, SummaryCard, Text } from '@/components/ui';
 import { describeFile, PageList } from '@/features/files';
 
-import { SIGNATURE_ERROR_MESSAGES } from '../signatureTexts';
+import { describePages, SIGNATURE_ERROR_MESSAGES } from '../signatureTexts';
 import { DeclineSheet } from './DeclineSheet';
 import { convertToMark, EMPTY_MARK_DRAFT, type MarkDraft, MarkField } from './MarkField';
 import { PositionBox } from './PositionBox';
@@ -77,7 +77,8 @@ export function SigningSteps({ request, signer, onAnswered }: SigningStepsProps)
       >
         <SummaryCard label={`Hand the phone to ${signer.name}`} sentence={request.title}>
           <Text color="foregroundMuted">
-            {describeFile(request.file)} to read. The places where you’ll sign are marked in blue.
+            {describeFile(request.file)} to read. You’ll sign on {describePages(signer.positions)}, in the
+            blue boxes.
           </Text>
         </SummaryCard>
         <Card>
