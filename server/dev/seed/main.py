@@ -7,6 +7,7 @@ from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
 from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
+from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
 from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
@@ -22,6 +23,7 @@ def add_sample_data(context: SeedContext) -> None:
     seed_buyer_agreements(context)
     seed_offers(context)
     seed_contracts(context)
+    seed_notifications(context)
 
 
 def seed_development_data() -> None:

@@ -8,11 +8,10 @@ from dormer.deadlines.counting_rules import CountingOverride
 from dormer.deadlines.models import DayUnit, DeadlineAnchor, DeadlineType
 from dormer.deadlines.timeline import preview_timeline_move, set_deadline_date
 from dormer.deadlines.timeline_schemas import ContractDates, TimelineChange, TimelinePeriod, TimelinePreview
+from dormer.forms.timelines import find_counting_override
 from dormer.users.models import User
 from dormer.workflows.contract_dates import move_contract_dates
 
-# An amendment names dates, so a period that stands for one must land on exactly that date.
-EXACT_COUNTING = CountingOverride(day_unit=DayUnit.CALENDAR, rolls_forward=False)
 NOTABLE_CHANGES = {TimelineChange.MOVED, TimelineChange.SKIPPED_MANUALLY_EDITED}
 
 
@@ -53,7 +52,10 @@ def apply_amended_dates(state: ContractState, amendment: Amendment, actor: User)
                 deadline_type=DeadlineType.POSSESSION, day_count=day_count, anchor=DeadlineAnchor.CLOSING
             )
         )
-    move_contract_dates(transaction, actor, state.accepted_on, close_date, periods, EXACT_COUNTING)
+    # An amendment names dates, so a period that stands for one must land on exactly that date.
+    form_override = find_counting_override(state.terms.form_answers) or CountingOverride()
+    exact_counting = replace(form_override, day_unit=DayUnit.CALENDAR, rolls_forward=False)
+    move_contract_dates(transaction, actor, state.accepted_on, close_date, periods, exact_counting)
 
     explanation = f"Set by {amendment.title}."
     for amended_deadline in amended.deadlines:

@@ -48,7 +48,7 @@ def preview_acceptance(
     return ReceivedAcceptancePreview(
         net_cents=calculate_net_cents(terms, get_seller_costs(transaction)),
         warnings=[*_list_warnings(offer, acceptance, terms), *list_concession_warnings(transaction, terms)],
-        timeline=preview_timeline(transaction, terms, acceptance.accepted_on),
+        timeline=preview_timeline(transaction, terms, acceptance.accepted_on, acceptance.form_override),
     )
 
 
@@ -67,7 +67,7 @@ def accept_received_offer(offer: ReceivedOffer, actor: User, acceptance: Receive
 
     _decide_other_offers(offer, actor, acceptance)
     record_activity(transaction, actor, f"Accepted the offer from {describe_buyers(offer)}")
-    put_under_contract(actor, transaction, terms, acceptance.accepted_on)
+    put_under_contract(actor, transaction, terms, acceptance.accepted_on, acceptance.form_override)
     offer.terms = final_terms
     offer.status = ReceivedOfferStatus.ACCEPTED
     publish_contract_change(transaction)

@@ -10,6 +10,7 @@ from dormer.contracts.received_terms import ReceivedTerms
 from dormer.contracts.transaction_context import TransactionContext
 from dormer.core.fields import Cents
 from dormer.core.schemas import ResponseSchema
+from dormer.deadlines.counting_rules import CountingOverride
 from dormer.deadlines.timeline_schemas import TimelinePreview
 from dormer.offers.descriptions import TermLine
 from dormer.offers.models import PacketStatus
@@ -46,6 +47,8 @@ class ReceivedAcceptanceInput:
     # None means at closing.
     possession_on: date | None = None
     signed_document_id: UUID | None = None
+    # How the signed form counts days, such as Colorado's weekend checkbox.
+    form_override: CountingOverride | None = None
     # The listing's other open offers are rejected.
     backup_offer_ids: list[UUID] = field(default_factory=list)
 

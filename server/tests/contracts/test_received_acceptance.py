@@ -28,6 +28,15 @@ def test_acceptance_builds_the_timeline_from_the_effective_date(contract):
     }
 
 
+def test_acceptance_counts_days_as_the_signed_form_says(client, listing):
+    offer = record_offer(client, listing, contingencyDayCounts={"inspection": 8}).json
+
+    accept_offer(client, offer, formOverride={"rollsForward": True})
+
+    # Day 8 is a Saturday, and the Monday after it is Martin Luther King Jr. Day.
+    assert get_due_dates(listing)["Inspection ends"] == "2027-01-19"
+
+
 def test_acceptance_uses_the_escalated_price(client, listing):
     offer = record_offer(
         client, listing, escalationIncrementCents=2_000_00, escalationCapCents=520_000_00

@@ -1,5 +1,4 @@
-export { ContractRow } from './components/ContractRow';
+export { AmendContractButton, ContractTab } from './components/ContractTab';
 export { AmendmentFormScreen } from './screens/AmendmentFormScreen';
 export { AmendmentScreen } from './screens/AmendmentScreen';
-export { ContractScreen } from './screens/ContractScreen';
 export { TerminationScreen } from './screens/TerminationScreen';

@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { markAmendmentSigned } from '@/api/generated/api';
 import type { AmendmentDetail, TransactionContext } from '@/api/generated/api.schemas';
 import { DateField, FormSheet, useZodForm } from '@/components/form';
-import { showSuccess, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { useSaveChange } from '@/components/useSaveChange';
 import { DocumentField } from '@/features/documents';
 import { getToday } from '@/lib/dates';
 
@@ -19,17 +19,13 @@ interface MarkSignedSheetProps {
 }
 
 export function MarkSignedSheet({ transaction, amendment, onClose }: MarkSignedSheetProps) {
-  const queryClient = useQueryClient();
+  const saveChange = useSaveChange(onClose);
   const form = useZodForm({
     schema: signingSchema,
     defaultValues: { signedOn: getToday(transaction.timezone), signedDocumentId: null },
     errorMessages: CONTRACT_ERROR_MESSAGES,
-    async onSubmit(signing) {
-      await markAmendmentSigned(amendment.id, signing);
-      await queryClient.invalidateQueries();
-      showSuccess(`${amendment.title} is in force`);
-      onClose();
-    },
+    onSubmit: (signing) =>
+      saveChange(markAmendmentSigned(amendment.id, signing), `${amendment.title} is in force`),
   });
   return (
     <FormSheet form={form} title="Signed by all" submitLabel="Put it in force" onClose={onClose}>

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -6,7 +5,8 @@ import { FormProvider } from 'react-hook-form';
 import { updateEarnestOutcome } from '@/api/generated/api';
 import type { TerminationDetail } from '@/api/generated/api.schemas';
 import { FormSheet, useZodForm } from '@/components/form';
-import { Button, ListGroup, ListRow, showSuccess } from '@/components/ui';
+import { Button, ListGroup, ListRow } from '@/components/ui';
+import { useSaveChange } from '@/components/useSaveChange';
 import { formatDate } from '@/lib/dates';
 import { formatCents } from '@/lib/money';
 import { joinFacts } from '@/lib/text';
@@ -53,17 +53,12 @@ function EarnestOutcomeSheet({
   termination: TerminationDetail;
   onClose: () => void;
 }) {
-  const queryClient = useQueryClient();
+  const saveChange = useSaveChange(onClose);
   const { id, earnestDisposition, earnestCents, sellerShareCents } = termination;
   const form = useZodForm({
     schema: earnestOutcomeSchema,
     defaultValues: { earnestDisposition, earnestCents, sellerShareCents },
-    async onSubmit(outcome) {
-      await updateEarnestOutcome(id, outcome);
-      await queryClient.invalidateQueries();
-      showSuccess('Earnest money updated');
-      onClose();
-    },
+    onSubmit: (outcome) => saveChange(updateEarnestOutcome(id, outcome), 'Earnest money updated'),
   });
   return (
     <FormSheet form={form} title="Update earnest money" onClose={onClose}>

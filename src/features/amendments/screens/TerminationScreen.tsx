@@ -91,7 +91,8 @@ function TerminationForm({ overview }: { overview: OpenContract }) {
       if (!isConfirmed) return;
       await terminateContract(transaction.id, termination);
       showSuccess('Contract terminated');
-      router.dismissTo(`/transactions/${transaction.id}/contract`);
+      const hasBackups = termination.returnsToActive && overview.backupOfferCount > 0;
+      router.dismissTo(`/transactions/${transaction.id}?tab=${hasBackups ? 'received-offers' : 'contract'}`);
       await queryClient.invalidateQueries();
     },
   });

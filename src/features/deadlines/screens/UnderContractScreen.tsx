@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 
 import { previewTimeline } from '@/api/generated/api';
-import type { CountingOverride, TimelineDefaults } from '@/api/generated/api.schemas';
+import type { TimelineDefaults } from '@/api/generated/api.schemas';
 import {
   DateField,
   FormError,
@@ -10,18 +10,17 @@ import {
   MoneyField,
   SubmitButton,
   useDiscardGuard,
-  useField,
   useZodForm,
 } from '@/components/form';
-import { Button, Card, Column, ListGroup, Screen, Section, StackHeader, Text } from '@/components/ui';
+import { Button, Column, ListGroup, Screen, Section, StackHeader, Text } from '@/components/ui';
 import { getToday } from '@/lib/dates';
 
 import { ContractScreenFrame, type ContractSetup } from '../components/ContractScreenFrame';
-import { CountingOverrideSheet } from '../components/CountingOverrideSheet';
+import { CountingOverrideSection } from '../components/CountingOverrideSection';
 import { PeriodRow } from '../components/PeriodRow';
 import { TimelineConfirmationSheet, type TimelineDraft } from '../components/TimelineConfirmationSheet';
 import { buildTimelineInput, buildPeriodValues, contractSchema, type ContractValues } from '../contractForm';
-import { describeOverride, NO_OVERRIDE } from '../countingOverride';
+import { NO_OVERRIDE } from '../countingOverride';
 
 const TITLE = 'Mark under contract';
 const USUAL_CLOSING_TIME = '10:00';
@@ -93,7 +92,7 @@ function ContractForm({ transaction, defaults }: ContractSetup) {
         <MoneyField control={control} name="priceCents" label="Contract price" />
       </Column>
       <PeriodsSection control={control} defaults={defaults} />
-      <CountingSection control={control} defaults={defaults} />
+      <CountingOverrideSection control={control} name="formOverride" defaults={defaults} />
       {draft && <TimelineConfirmationSheet transactionId={id} draft={draft} onClose={returnToForm} />}
     </Screen>
   );
@@ -111,40 +110,6 @@ function PeriodsSection({ control, defaults }: ContractSectionProps) {
         )}
       </ListGroup>
       {!showsAll && <Button variant="link" label="Show more periods" onPress={() => setShowsAll(true)} />}
-    </Section>
-  );
-}
-
-function CountingSection({ control, defaults }: ContractSectionProps) {
-  const { value, setValue } = useField<ContractValues, CountingOverride>({ control, name: 'formOverride' });
-  const [isEditing, setIsEditing] = useState(false);
-  const officeText = describeOverride(defaults.officeOverride);
-  const contractText = describeOverride(value);
-  const baseDescription = officeText
-    ? `${defaults.presetDescription} Your office: ${officeText}`
-    : defaults.presetDescription;
-  return (
-    <Section
-      title="How days are counted"
-      action={{
-        label: 'Change',
-        accessibilityLabel: 'Change how days are counted',
-        onPress: () => setIsEditing(true),
-      }}
-    >
-      <Card>
-        <Text>{baseDescription}</Text>
-        {contractText ? <Text variant="bodyStrong">{`This contract: ${contractText}`}</Text> : null}
-      </Card>
-      {isEditing && (
-        <CountingOverrideSheet
-          title="What the contract says"
-          baseDescription={baseDescription}
-          override={value}
-          onSave={setValue}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </Section>
   );
 }

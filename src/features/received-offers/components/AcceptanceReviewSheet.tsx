@@ -38,7 +38,7 @@ export function AcceptanceReviewSheet(props: AcceptanceReviewSheetProps) {
     onSuccess: async () => {
       await queryClient.invalidateQueries();
       showSuccess('Under contract');
-      router.dismissTo(`/transactions/${transactionId}`);
+      router.dismissTo(`/transactions/${transactionId}?tab=deadlines`);
     },
   });
   const backups = otherOffers.filter(({ id }) => input.backupOfferIds?.includes(id));

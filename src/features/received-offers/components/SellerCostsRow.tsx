@@ -1,11 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 
 import { updateSellerCosts } from '@/api/generated/api';
 import type { ReceivedOfferOverview } from '@/api/generated/api.schemas';
 import { FormSheet, MoneyField, NumberField, useZodForm } from '@/components/form';
-import { Button, ListGroup, ListRow, showSuccess } from '@/components/ui';
+import { Button, ListGroup, ListRow } from '@/components/ui';
+import { useSaveChange } from '@/components/useSaveChange';
 
 const costsSchema = z.object({
   listingFeeBasisPoints: z.number().nullable(),
@@ -38,16 +38,11 @@ export function SellerCostsRow({ overview }: { overview: ReceivedOfferOverview }
 }
 
 function SellerCostsSheet({ overview, onClose }: { overview: ReceivedOfferOverview; onClose: () => void }) {
-  const queryClient = useQueryClient();
+  const saveChange = useSaveChange(onClose);
   const form = useZodForm({
     schema: costsSchema,
     defaultValues: overview.sellerCosts,
-    async onSubmit(costs) {
-      await updateSellerCosts(overview.transaction.id, costs);
-      await queryClient.invalidateQueries();
-      showSuccess('Estimates updated');
-      onClose();
-    },
+    onSubmit: (costs) => saveChange(updateSellerCosts(overview.transaction.id, costs), 'Estimates updated'),
   });
   const { control } = form;
   return (

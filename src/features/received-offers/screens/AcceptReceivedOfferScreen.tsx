@@ -12,6 +12,12 @@ import {
   useZodForm,
 } from '@/components/form';
 import { Screen, StackHeader } from '@/components/ui';
+import {
+  CountingOverrideSection,
+  countingOverrideSchema,
+  NO_OVERRIDE,
+  useContractSetupQuery,
+} from '@/features/deadlines';
 import { DocumentField } from '@/features/documents';
 import { formatCents } from '@/lib/money';
 import { requireValue } from '@/lib/validation';
@@ -28,6 +34,7 @@ const acceptanceSchema = z.object({
   possessionOn: z.string().nullable(),
   signedDocumentId: z.string().nullable(),
   backupOfferIds: z.array(z.string()),
+  formOverride: countingOverrideSchema,
 });
 
 export function AcceptReceivedOfferScreen() {
@@ -38,6 +45,7 @@ function AcceptanceForm({ offer, overview: { transaction, offers } }: OfferProps
   const { priceCents, escalationCapCents, closeDate, possessionOn } = offer.terms;
   const { timezone } = transaction;
   const otherOffers = offers.filter((other) => other.id !== offer.id && isOfferOpen(other));
+  const timelineDefaults = useContractSetupQuery(transaction.id).data?.defaults;
   const [review, setReview] = useState<AcceptanceReview | null>(null);
   const form = useZodForm({
     schema: acceptanceSchema,
@@ -48,6 +56,7 @@ function AcceptanceForm({ offer, overview: { transaction, offers } }: OfferProps
       closeDate,
       possessionOn,
       signedDocumentId: null,
+      formOverride: NO_OVERRIDE,
       backupOfferIds: otherOffers.filter(({ status }) => status === 'backup').map(({ id }) => id),
     },
     errorMessages: RECEIVED_OFFER_ERROR_MESSAGES,
@@ -114,6 +123,9 @@ function AcceptanceForm({ offer, overview: { transaction, offers } }: OfferProps
             label: `${buyerLabel}, ${formatCents(terms.priceCents)}`,
           }))}
         />
+      )}
+      {timelineDefaults && (
+        <CountingOverrideSection control={control} name="formOverride" defaults={timelineDefaults} />
       )}
       {review && (
         <AcceptanceReviewSheet

@@ -1,11 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 
 import { recordReceivedOffer, updateReceivedOffer } from '@/api/generated/api';
 import type { ReceivedOfferDetail, ReceivedOfferOverview } from '@/api/generated/api.schemas';
 import { FormError, SubmitButton, useDiscardGuard, useZodForm } from '@/components/form';
-import { Banner, navigateBack, QueryFallback, Screen, showSuccess, StackHeader } from '@/components/ui';
+import { Banner, navigateBack, QueryFallback, Screen, StackHeader } from '@/components/ui';
+import { useSaveChange } from '@/components/useSaveChange';
 import { DocumentField } from '@/features/documents';
 import { formatCents } from '@/lib/money';
 
@@ -35,17 +35,15 @@ export function EditReceivedOfferScreen() {
 
 function OfferForm({ overview, offer }: { overview: ReceivedOfferOverview; offer?: ReceivedOfferDetail }) {
   const { transaction } = overview;
-  const queryClient = useQueryClient();
+  const saveChange = useSaveChange(navigateBack);
   const form = useZodForm({
     schema: receivedOfferSchema,
     defaultValues: buildDefaultValues(offer),
     errorMessages: RECEIVED_OFFER_ERROR_MESSAGES,
-    async onSubmit(input) {
-      await (offer ? updateReceivedOffer(offer.id, input) : recordReceivedOffer(transaction.id, input));
-      await queryClient.invalidateQueries();
-      showSuccess(offer ? 'Offer updated' : 'Offer recorded');
-      navigateBack();
-    },
+    onSubmit: (input) =>
+      offer
+        ? saveChange(updateReceivedOffer(offer.id, input), 'Offer updated')
+        : saveChange(recordReceivedOffer(transaction.id, input), 'Offer recorded'),
   });
   const { control } = form;
   useDiscardGuard(control);

@@ -37,7 +37,7 @@ function OfferView({ offer, overview: { transaction, comparison } }: OfferProps)
 
   function renderFooter() {
     if (hasContract)
-      return <Button label="See the contract" onPress={() => router.push(`${path}/contract`)} />;
+      return <Button label="See the contract" onPress={() => router.dismissTo(`${path}?tab=contract`)} />;
     if (!isOfferOpen(offer) || transaction.status !== 'listing') return null;
     return (
       <Button label="Accept this offer" onPress={() => router.push(`${path}/received-offers/${id}/accept`)} />

@@ -13,7 +13,6 @@ import { useIsOnline } from '@/offline/useIsOnline';
 import { useIsUnsentRecord } from '@/offline/useMutationQueue';
 
 import { useStatusActions } from '../hooks/useStatusActions';
-import { isActive } from '../labels';
 
 interface TransactionMenuProps {
   transaction: TransactionOverview;
@@ -48,11 +47,18 @@ export function TransactionMenu({ transaction, onMarkClosed, onClose }: Transact
     status === 'under_contract' && { label: 'Mark closed', icon: KeyRound, onPress: onMarkClosed },
     (status === 'under_contract' || status === 'cancelled') && {
       label: 'Return to active',
+      description: status === 'under_contract' ? 'If it was marked under contract by mistake' : undefined,
       icon: Undo,
       onPress: returnToActive,
     },
     status === 'closed' && { label: 'Reopen', icon: Undo, onPress: reopen },
-    isActive(transaction) && {
+    status === 'under_contract' && {
+      label: 'Terminate the contract',
+      icon: CircleX,
+      isDestructive: true,
+      onPress: openScreen('terminate'),
+    },
+    status === 'listing' && {
       label: 'Cancel transaction',
       icon: CircleX,
       isDestructive: true,

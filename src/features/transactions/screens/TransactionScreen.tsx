@@ -30,7 +30,7 @@ function TransactionDetail({ transaction }: { transaction: TransactionOverview }
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
   const tabs = DETAIL_TABS.filter(({ isVisible }) => isVisible?.(transaction) ?? true);
-  const { value, label, Content, Footer, isQueued } =
+  const { value, label, Content, Footer, hasFooter, isQueued } =
     tabs.find((tab) => tab.value === tabValue) ?? DEFAULT_TAB;
   const isTabAvailable = isQueued || !isUnsent;
 
@@ -41,7 +41,9 @@ function TransactionDetail({ transaction }: { transaction: TransactionOverview }
           action={<IconButton icon={Ellipsis} label="More actions" onPress={() => setIsMenuOpen(true)} />}
         />
       }
-      footer={isTabAvailable && Footer && <Footer transaction={transaction} />}
+      footer={
+        isTabAvailable && Footer && (hasFooter?.(transaction) ?? true) && <Footer transaction={transaction} />
+      }
       offlineMessage={
         isQueued ? 'Changes will sync when you reconnect.' : 'Changes on this tab need a connection.'
       }

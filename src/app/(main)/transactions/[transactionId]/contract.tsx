@@ -1,1 +1,0 @@
-export { ContractScreen as default } from '@/features/amendments';

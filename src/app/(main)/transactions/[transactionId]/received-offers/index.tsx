@@ -1,1 +1,0 @@
-export { ReceivedOffersScreen as default } from '@/features/received-offers';
