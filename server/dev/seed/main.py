@@ -1,5 +1,6 @@
 """Sample data, dated relative to today. Every name and address is invented."""
 
+from dev.seed.addresses import seed_street_addresses
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
 from dev.seed.context import SeedContext
@@ -27,6 +28,7 @@ def add_sample_data(context: SeedContext) -> None:
 
 
 def seed_development_data() -> None:
+    seed_street_addresses()
     add_sample_data(create_brokerage("Northlake Realty", PRIMARY_DOMAIN))
     add_sample_data(create_brokerage("Riverbend Homes", "riverbend.example"))
     create_brokerage("Prairie Key Realty", "prairiekey.example", subscription_active=False)
