@@ -869,6 +869,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_recovery_codes_user_id"), "recovery_codes", ["user_id"], unique=False)
     op.create_table(
+        "showing_pauses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_showing_pauses_agent_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_showing_pauses_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_showing_pauses")),
+        sa.UniqueConstraint("agent_id", name=op.f("uq_showing_pauses_agent_id")),
+    )
+    op.create_table(
         "sso_flows",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1398,6 +1412,112 @@ def upgrade() -> None:
         sa.UniqueConstraint("transaction_id", name=op.f("uq_seller_cost_estimates_transaction_id")),
     )
     op.create_table(
+        "showing_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("photo_listing_id", sa.Uuid(), nullable=True),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_start_on", sa.Date(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("client_name", sa.Text(), nullable=False),
+        sa.Column("client_phone", sa.Text(), nullable=True),
+        sa.Column("encrypted_access_notes", sa.Text(), nullable=True),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "offered",
+                "accepted",
+                "completed",
+                "cancelled",
+                "expired",
+                name="showingstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("batch_count", sa.Integer(), nullable=False),
+        sa.Column("routing_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_routing_exhausted", sa.Boolean(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("feedback", sa.Text(), nullable=True),
+        sa.Column(
+            "client_interest",
+            sa.Enum("high", "medium", "low", name="clientinterest", native_enum=False, length=60),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_showing_requests_assignee_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_showing_requests_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"], name=op.f("fk_showing_requests_office_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_listing_id"],
+            ["listings.id"],
+            name=op.f("fk_showing_requests_photo_listing_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_showing_requests_requester_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_showing_requests_transaction_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_showing_requests")),
+    )
+    op.create_index(
+        op.f("ix_showing_requests_assignee_id_window_start_id"),
+        "showing_requests",
+        ["assignee_id", "window_start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_showing_requests_brokerage_id_window_start_on"),
+        "showing_requests",
+        ["brokerage_id", "window_start_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_showing_requests_office_id_status"),
+        "showing_requests",
+        ["office_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_showing_requests_photo_listing_id"), "showing_requests", ["photo_listing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_showing_requests_requester_id_window_start_id"),
+        "showing_requests",
+        ["requester_id", "window_start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_showing_requests_routing_due_at"),
+        "showing_requests",
+        ["routing_due_at"],
+        unique=False,
+        postgresql_where="routing_due_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_showing_requests_transaction_id"), "showing_requests", ["transaction_id"], unique=False
+    )
+    op.create_table(
         "signature_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1811,6 +1931,51 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_received_offers_transaction_id"), "received_offers", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "showing_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("showing_request_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "declined",
+                "accepted",
+                "taken",
+                "withdrawn",
+                name="showinginvitationstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("batch_number", sa.Integer(), nullable=False),
+        sa.Column("reply_by", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_showing_invitations_agent_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_showing_invitations_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["showing_request_id"],
+            ["showing_requests.id"],
+            name=op.f("fk_showing_invitations_showing_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_showing_invitations")),
+        sa.UniqueConstraint(
+            "showing_request_id", "agent_id", name=op.f("uq_showing_invitations_showing_request_id_agent_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_showing_invitations_agent_id_reply_by"),
+        "showing_invitations",
+        ["agent_id", "reply_by"],
+        unique=False,
     )
     op.create_table(
         "signers",
