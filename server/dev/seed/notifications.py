@@ -1,4 +1,3 @@
-
 from dev.seed.context import SeedContext
 from dormer.core.formatting import format_instant
 from dormer.deadlines.timeline import list_timeline_deadlines

@@ -22,9 +22,11 @@ from dormer.contracts.term_checks import list_concession_warnings, require_consi
 from dormer.core.errors import ConflictError, InvalidFieldsError
 from dormer.core.formatting import format_cents, format_date
 from dormer.documents.access import get_transaction_document
+from dormer.offers.acceptance import EXECUTED_COPY_TITLE
 from dormer.offers.contract_terms import preview_timeline, put_under_contract
 from dormer.offers.descriptions import CONTINGENCY_LABELS, join_names
 from dormer.offers.terms import ContingencyKind, OfferTerms, list_waived_contingencies
+from dormer.offers.transaction_sync import track_pending_document
 from dormer.transactions.activity import record_activity
 from dormer.transactions.models import TransactionStatus
 from dormer.users.models import User
@@ -64,6 +66,8 @@ def accept_received_offer(offer: ReceivedOffer, actor: User, acceptance: Receive
     if acceptance.signed_document_id:
         get_transaction_document(transaction, acceptance.signed_document_id).is_retained = True
         offer.document_id = acceptance.signed_document_id
+    else:
+        track_pending_document(transaction, actor, EXECUTED_COPY_TITLE)
 
     _decide_other_offers(offer, actor, acceptance)
     record_activity(transaction, actor, f"Accepted the offer from {describe_buyers(offer)}")

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from dormer.time_of_sale.checklist import list_outstanding_items
 from tests.contracts.api import (
     accept_offer,
     build_acceptance,
@@ -52,6 +53,12 @@ def test_acceptance_adds_the_buyers_beside_the_seller(client, contract):
     texts = get_term_texts(client, contract)
 
     assert (texts["Buyer"], texts["Seller"]) == ("Dev Raman and Priya Raman", "Ellen Nguyễn")
+
+
+def test_missing_signed_copy_becomes_an_outstanding_item(contract):
+    labels = [item.label for item in list_outstanding_items(contract)]
+
+    assert "To follow: Signed purchase agreement" in labels
 
 
 def test_other_offers_become_backup_or_rejected(client, listing):

@@ -9,7 +9,6 @@ import { buildReceivedOffer, buildReceivedOfferOverview } from '@test/factories/
 import { buildTransaction } from '@test/factories/transactions';
 import { renderScreen } from '@test/render';
 
-
 import { AcceptReceivedOfferScreen, ComparisonScreen, EditReceivedOfferScreen, ReceivedOfferScreen } from '.';
 
 const PATH = '/transactions/transaction-1';
@@ -59,7 +58,7 @@ describe('offer form', () => {
     await pressButton('Save offer');
 
     expect(await screen.findByText('Earnest money can’t be more than the price.')).toBeOnTheScreen();
-    expect(screen.getByText('Check the fields marked in red.')).toBeOnTheScreen();
+    expect(screen.getByText('Some fields above need attention.')).toBeOnTheScreen();
   });
 });
 

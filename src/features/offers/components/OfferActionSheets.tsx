@@ -97,7 +97,7 @@ export function OfferActionSheets({ offer, sheetName, onChange }: OfferActionShe
         offer.status === 'accepted' && {
           label: 'Contract and amendments',
           icon: FilePenLine,
-          onPress: () => router.push(`/transactions/${offer.transactionId}/contract`),
+          onPress: () => router.push(`/transactions/${offer.transactionId}?tab=contract`),
         },
         offer.transactionId !== null && {
           label: 'Open the transaction',

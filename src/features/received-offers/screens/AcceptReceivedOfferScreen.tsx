@@ -108,7 +108,7 @@ function AcceptanceForm({ offer, overview: { transaction, offers } }: OfferProps
         control={control}
         name="signedDocumentId"
         label="Signed copy"
-        hint="You can add it to Documents later."
+        hint="Without it, Time of sale keeps an open item for it."
         transactionId={transaction.id}
         uploadName="Signed purchase agreement"
       />

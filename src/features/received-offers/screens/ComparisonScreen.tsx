@@ -112,10 +112,10 @@ export function ComparisonScreen() {
 /** Stays above the scrolling rows, aligned with their cells. */
 function ColumnHeadings({ columns }: { columns: ComparisonColumn[] }) {
   return (
-    <Row align="flex-end" style={{ paddingHorizontal: spacing.lg }}>
+    <Row align="flex-end" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.xs }}>
       {columns.map(({ offer }) => (
         <Column key={offer.id} fill gap="none">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="captionMedium" color="foregroundStrong" numberOfLines={3}>
             {offer.buyerLabel}
           </Text>
           <Text variant="caption">{getOfferTag(offer).label}</Text>

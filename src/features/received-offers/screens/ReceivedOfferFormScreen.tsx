@@ -97,5 +97,5 @@ function OfferForm({ overview, offer }: { overview: ReceivedOfferOverview; offer
 /** The form is long, and a date or choice cannot take focus to scroll itself into view. */
 function InvalidTermsNotice({ control }: { control: ReceivedOfferControl }) {
   const { errors } = useFormState({ control });
-  return errors.terms ? <Banner tone="negative" title="Check the fields marked in red." /> : null;
+  return errors.terms ? <Banner tone="negative" title="Some fields above need attention." /> : null;
 }
