@@ -3,6 +3,7 @@
 from dev.seed.addresses import seed_street_addresses
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
+from dev.seed.company_documents import seed_company_documents
 from dev.seed.context import SeedContext
 from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
@@ -10,6 +11,7 @@ from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
 from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
+from dev.seed.resources import seed_resources
 from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
 from dormer.sso.models import SsoProtocol
@@ -25,6 +27,8 @@ def add_sample_data(context: SeedContext) -> None:
     seed_offers(context)
     seed_contracts(context)
     seed_notifications(context)
+    seed_company_documents(context)
+    seed_resources(context)
 
 
 def seed_development_data() -> None:

@@ -66,6 +66,16 @@ class PhoneField(TextField):
         return phone_e164
 
 
+class WebAddressField(TextField):
+    """A link for people to open. One typed without a scheme gets HTTPS."""
+
+    max_length = 2000
+
+    def normalize_text(self, text: str) -> str:
+        validate_url = validate.URL(schemes={"http", "https"}, error="Enter a web address, like example.com.")
+        return validate_url(text if "://" in text else f"https://{text}")
+
+
 class StateCodeField(TextField):
     def normalize_text(self, text: str) -> str:
         if text.upper() not in STATE_CODES:
@@ -108,6 +118,7 @@ LongText = Annotated[str, LongTextField]
 Name = Annotated[str, NameField]
 Email = Annotated[str, EmailField]
 Phone = Annotated[str, PhoneField]
+WebAddress = Annotated[str, WebAddressField]
 StateCode = Annotated[str, StateCodeField]
 Cents = Annotated[int, CentsField]
 # Kept exactly as sent: passwords, tokens and credentials.

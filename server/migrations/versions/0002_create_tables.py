@@ -66,6 +66,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_domains_brokerage_id"), "email_domains", ["brokerage_id"], unique=False)
     op.create_table(
+        "folders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("allowed_roles", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("effective_roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_folders_brokerage_id")),
+        sa.ForeignKeyConstraint(["parent_id"], ["folders.id"], name=op.f("fk_folders_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_folders")),
+    )
+    op.create_index(op.f("ix_folders_brokerage_id_name"), "folders", ["brokerage_id", "name"], unique=False)
+    op.create_index(op.f("ix_folders_parent_id"), "folders", ["parent_id"], unique=False)
+    op.create_table(
         "mls_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -163,6 +179,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offices")),
     )
     op.create_index(op.f("ix_offices_brokerage_id_name"), "offices", ["brokerage_id", "name"], unique=False)
+    op.create_table(
+        "resources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column(
+            "icon_key",
+            sa.Enum(
+                "link",
+                "home",
+                "map",
+                "key",
+                "calculator",
+                "education",
+                "marketing",
+                "legal",
+                name="resourceicon",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_resources_brokerage_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resources")),
+    )
+    op.create_index(
+        op.f("ix_resources_brokerage_id_sort_order"),
+        "resources",
+        ["brokerage_id", "sort_order"],
+        unique=False,
+    )
     op.create_table(
         "sso_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -263,6 +314,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_time_of_sale_rules_brokerage_id"), "time_of_sale_rules", ["brokerage_id"], unique=False
+    )
+    op.create_table(
+        "company_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_company_documents_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["stored_files.id"], name=op.f("fk_company_documents_file_id")),
+        sa.ForeignKeyConstraint(["folder_id"], ["folders.id"], name=op.f("fk_company_documents_folder_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_documents")),
+    )
+    op.create_index(
+        op.f("ix_company_documents_brokerage_id_name_id"),
+        "company_documents",
+        ["brokerage_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_company_documents_file_id"), "company_documents", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_company_documents_folder_id_name_id"),
+        "company_documents",
+        ["folder_id", "name", "id"],
+        unique=False,
     )
     op.create_table(
         "library_forms",

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/errors';
+import { type ErrorMessages, getErrorMessage } from '@/api/errors';
 
 import { Button, confirmAction } from '../ui';
 import { FieldError } from './Field';
@@ -9,11 +9,12 @@ interface RemoveButtonProps {
   label: string;
   question: string;
   consequence?: string;
+  errorMessages?: ErrorMessages;
   onRemove: () => Promise<unknown>;
 }
 
 /** For the end of an edit sheet. It confirms first, and shows a failure in place, since a sheet covers toasts. */
-export function RemoveButton({ label, question, consequence, onRemove }: RemoveButtonProps) {
+export function RemoveButton({ label, question, consequence, errorMessages, onRemove }: RemoveButtonProps) {
   const removal = useMutation({ mutationFn: onRemove });
 
   async function confirmRemoval() {
@@ -29,7 +30,7 @@ export function RemoveButton({ label, question, consequence, onRemove }: RemoveB
   return (
     <>
       <Button variant="destructive" label={label} isLoading={removal.isPending} onPress={confirmRemoval} />
-      {removal.error && <FieldError message={getErrorMessage(removal.error)} />}
+      {removal.error && <FieldError message={getErrorMessage(removal.error, errorMessages)} />}
     </>
   );
 }

@@ -22,6 +22,7 @@ export * from './Skeleton';
 export * from './TabStrip';
 export * from './Tag';
 export * from './Text';
+export * from './TileGrid';
 export * from './Tiles';
 export * from './Toasts';
 export * from './Toggles';

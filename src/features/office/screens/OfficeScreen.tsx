@@ -9,21 +9,13 @@ import { useCurrentUser } from '@/api/currentUser';
 import { Icon, ListGroup, ListRow, Screen, Section, TabHeader } from '@/components/ui';
 import { formatPhone } from '@/lib/phone';
 
+import { OfficeTiles } from '../components/OfficeTiles';
+
 export function OfficeScreen() {
   const { brokerage, office, role } = useCurrentUser();
   return (
     <Screen header={<TabHeader overline={office.name} title="Office" />}>
-      <ListGroup>
-        <ListRow title={brokerage.name} subtitle={office.postalAddress} leading={<Icon icon={MapPin} />} />
-        {office.phone && (
-          <ListRow
-            title="Call the office"
-            subtitle={formatPhone(office.phone)}
-            leading={<Icon icon={Phone} />}
-            onPress={() => Linking.openURL(`tel:${office.phone}`)}
-          />
-        )}
-      </ListGroup>
+      <OfficeTiles />
       <Section title="Manage">
         <ListGroup>
           <ListRow
@@ -42,6 +34,17 @@ export function OfficeScreen() {
           )}
         </ListGroup>
       </Section>
+      <ListGroup>
+        <ListRow title={brokerage.name} subtitle={office.postalAddress} leading={<Icon icon={MapPin} />} />
+        {office.phone && (
+          <ListRow
+            title="Call the office"
+            subtitle={formatPhone(office.phone)}
+            leading={<Icon icon={Phone} />}
+            onPress={() => Linking.openURL(`tel:${office.phone}`)}
+          />
+        )}
+      </ListGroup>
     </Screen>
   );
 }

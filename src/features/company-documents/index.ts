@@ -1,0 +1,1 @@
+export { FolderScreen } from './screens/FolderScreen';

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Files from 'lucide-react-native/icons/files';
+import Link from 'lucide-react-native/icons/link';
+
+import { useCurrentUser } from '@/api/currentUser';
+import { GridTile, TileGrid } from '@/components/ui';
+
+export function OfficeTiles() {
+  const { features } = useCurrentUser().brokerage;
+  return (
+    <TileGrid>
+      <GridTile
+        icon={Files}
+        title="Documents"
+        subtitle="Forms and policies"
+        onPress={() => router.push('/company-documents')}
+      />
+      {features.resources && (
+        <GridTile
+          icon={Link}
+          title="Resources"
+          subtitle="Approved sites"
+          onPress={() => router.push('/resources')}
+        />
+      )}
+    </TileGrid>
+  );
+}
