@@ -47,6 +47,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("house_number", "search_text", name=op.f("pk_street_addresses")),
     )
     op.create_table(
+        "dnc_area_codes",
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("area_code", sa.SmallInteger(), nullable=False),
+        sa.Column("phone_number_count", sa.Integer(), nullable=False),
+        sa.Column("list_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_area_codes_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("brokerage_id", "area_code", name=op.f("pk_dnc_area_codes")),
+    )
+    op.create_table(
+        "dnc_bitmap_segments",
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("area_code", sa.SmallInteger(), nullable=False),
+        sa.Column("segment_index", sa.SmallInteger(), nullable=False),
+        sa.Column("compressed_bits", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_bitmap_segments_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "brokerage_id", "area_code", "segment_index", name=op.f("pk_dnc_bitmap_segments")
+        ),
+    )
+    op.create_table(
+        "dnc_subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_subscriptions_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dnc_subscriptions")),
+        sa.UniqueConstraint("brokerage_id", name=op.f("uq_dnc_subscriptions_brokerage_id")),
+    )
+    op.create_table(
         "document_rule_sets",
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
         sa.Column("rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -710,6 +747,120 @@ def upgrade() -> None:
         ["updated_at"],
         unique=False,
         postgresql_where="file_id IS NULL",
+    )
+    op.create_table(
+        "dnc_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("phone_e164", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("added_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["added_by_id"], ["users.id"], name=op.f("fk_dnc_entries_added_by_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_entries_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dnc_entries")),
+        sa.UniqueConstraint(
+            "brokerage_id", "phone_e164", name=op.f("uq_dnc_entries_brokerage_id_phone_e164")
+        ),
+    )
+    op.create_index(
+        op.f("ix_dnc_entries_brokerage_id_created_at_id"),
+        "dnc_entries",
+        ["brokerage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "dnc_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("stored_part_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "processing",
+                "completed",
+                "failed",
+                name="dncimportstatus",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("phone_number_count", sa.BigInteger(), nullable=False),
+        sa.Column("area_code_count", sa.Integer(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("needs_confirmation", sa.Boolean(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_imports_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["uploaded_by_id"], ["users.id"], name=op.f("fk_dnc_imports_uploaded_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dnc_imports")),
+    )
+    op.create_index(
+        op.f("ix_dnc_imports_brokerage_id_created_at_id"),
+        "dnc_imports",
+        ["brokerage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_dnc_imports_updated_at"),
+        "dnc_imports",
+        ["updated_at"],
+        unique=False,
+        postgresql_where="stored_part_count > 0",
+    )
+    op.create_table(
+        "dnc_inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("phone_e164", sa.Text(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "internal", "national", "clear", "not_covered", name="dncresult", native_enum=False, length=60
+            ),
+            nullable=False,
+        ),
+        sa.Column("list_date", sa.Date(), nullable=True),
+        sa.Column("is_stale", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_dnc_inquiries_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_dnc_inquiries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dnc_inquiries")),
+    )
+    op.create_index(
+        op.f("ix_dnc_inquiries_brokerage_id_created_at_id"),
+        "dnc_inquiries",
+        ["brokerage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_dnc_inquiries_brokerage_id_result_created_at_id"),
+        "dnc_inquiries",
+        ["brokerage_id", "result", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_dnc_inquiries_user_id_created_at_id"),
+        "dnc_inquiries",
+        ["user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "idempotency_records",
