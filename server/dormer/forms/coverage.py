@@ -4,7 +4,9 @@ from dataclasses import dataclass
 
 from dormer.files.signer_positions import PositionKind, SignerRole
 from dormer.forms.applicability import FormPurpose
-from dormer.forms.contract_terms import get_contract_terms
+from dormer.forms.assignments import AssignedValue
+from dormer.forms.contract_terms import ContractTerm, get_contract_terms
+from dormer.forms.expressions import evaluate_conditions
 from dormer.forms.models import LibraryForm
 
 # Every offer or agreement has these, so a form without them could never be generated.
@@ -27,17 +29,26 @@ class TermCoverage:
 def list_term_coverage(form: LibraryForm) -> list[TermCoverage]:
     if form.has_ready_map:
         return []
-    assigned_names = {assignment.value.name for assignment in form.assignments if assignment.value}
+    assigned_values = [assignment.value for assignment in form.assignments if assignment.value]
     return [
         TermCoverage(
             key=term.key,
             label=term.label,
-            has_field=not assigned_names.isdisjoint(term.value_names),
+            has_field=any(_states_term(value, term) for value in assigned_values),
             can_be_printed=not term.needs_field,
             is_printed=term.key in form.printed_term_keys,
         )
         for term in get_contract_terms(form.purpose)
     ]
+
+
+def _states_term(value: AssignedValue, term: ContractTerm) -> bool:
+    if value.name not in term.value_names:
+        return False
+    # A checkbox for a cash purchase does not state seller financing.
+    if value.option and term.condition:
+        return evaluate_conditions([term.condition], {value.name: value.option})
+    return True
 
 
 def list_enabling_obstacles(form: LibraryForm) -> list[str]:

@@ -5,7 +5,7 @@ from flask import Response
 from dormer.core.api import ApiBlueprint
 from dormer.core.errors import InvalidFieldsError, require_found
 from dormer.core.pagination import Page, PageQuery
-from dormer.files.responses import send_file_content, send_page_image
+from dormer.files.responses import send_file_content, send_page_image, send_thumbnail
 from dormer.files.schemas import FileUpload, FileUploadSchema
 from dormer.forms import office_answers, service
 from dormer.forms.access import get_visible_form
@@ -110,6 +110,13 @@ def set_form_enabled(enabled_input: FormEnabledInput, form_id: UUID) -> FormDeta
 @blueprint.returns_file()
 def get_form_page(form_id: UUID, page_number: int) -> Response:
     return send_page_image(get_visible_form(get_current_user(), form_id).file, page_number)
+
+
+@blueprint.get("/forms/<uuid:form_id>/thumbnail")
+@require_role(Role.ADMIN)
+@blueprint.returns_file()
+def get_form_thumbnail(form_id: UUID) -> Response:
+    return send_thumbnail(get_visible_form(get_current_user(), form_id).file)
 
 
 @blueprint.post("/forms/<uuid:form_id>/preview")

@@ -35,7 +35,9 @@ def read_pages(content):
 
 
 def _read_page(page):
-    printed = page.filter(lambda item: item["object_type"] == "char" and _is_printed_word(item))
+    # The Texas forms draw each checkbox as the "q" of an unnamed symbol font.
+    text_fonts = {char["fontname"] for char in page.chars if char["text"] not in "q "}
+    printed = page.filter(lambda item: item["object_type"] == "char" and _is_printed_word(item, text_fonts))
     entered = page.filter(lambda item: item["object_type"] == "char" and _is_entered(item))
     items = [(word["bottom"], word["x0"], word["text"]) for word in printed.extract_words()]
     items += [
@@ -55,9 +57,8 @@ def _is_entered(character):
     return character["non_stroking_color"] == INK_RGB
 
 
-def _is_printed_word(character):
-    is_box_glyph = "Wingdings" in character["fontname"] or "Sorts" in character["fontname"]
-    return not (_is_entered(character) or is_box_glyph or character["text"] == "_")
+def _is_printed_word(character, text_fonts):
+    return character["fontname"] in text_fonts and not _is_entered(character) and character["text"] != "_"
 
 
 def _list_check_marks(page):

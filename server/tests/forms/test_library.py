@@ -196,6 +196,14 @@ def test_only_some_terms_can_be_marked_as_printed(admin_client, form_path, term_
     assert response.status_code == expected_status
 
 
+def test_checkboxes_cover_only_the_terms_of_their_options(admin_client, admin):
+    terms = admin_client.get(f"/forms/{create_sample_form(admin).id}").json["terms"]
+
+    has_field_by_key = {term["key"]: term["hasField"] for term in terms}
+
+    assert (has_field_by_key["loan"], has_field_by_key["seller_financing"]) == (True, False)
+
+
 def test_deleted_form_leaves_the_library(admin_client, form_path, read_preview):
     read_preview()
 

@@ -24,11 +24,13 @@ interface SheetProps {
   /** Closing then asks first. */
   hasUnsavedChanges?: boolean;
   footer?: ReactNode;
+  /** When it changes, the content mounts again and scrolls to its top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, hasUnsavedChanges, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, hasUnsavedChanges, footer, contentKey, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -63,7 +65,11 @@ export function Sheet({ title, onClose, hasUnsavedChanges, footer, children }: S
             <Text variant="heading">{title}</Text>
             <IconButton icon={X} label="Close" variant="plain" onPress={requestClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            key={contentKey}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -7,6 +7,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Database from 'lucide-react-native/icons/database';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
+import FileStack from 'lucide-react-native/icons/file-stack';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -91,6 +92,14 @@ export const ADMIN_LINKS: AdminLink[] = [
     icon: SlidersHorizontal,
     path: '/admin/offer-defaults',
     roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Offers',
+    title: 'Forms',
+    description: 'Your state’s contracts and addenda',
+    icon: FileStack,
+    path: '/admin/forms',
+    roles: ['admin'],
   },
   {
     section: 'Offers',

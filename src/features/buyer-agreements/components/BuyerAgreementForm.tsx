@@ -20,6 +20,7 @@ import { formatCount } from '@/lib/text';
 
 import { AGREEMENT_ERROR_MESSAGES } from '../agreementDisplay';
 import { agreementSchema, type AgreementValues, calculateLastDay } from '../agreementForm';
+import { AgreementFormQuestions } from './AgreementFormQuestions';
 import { BuyerFields } from './BuyerFields';
 import { useSaveBuyerAgreementMutation } from '../hooks/useBuyerAgreements';
 
@@ -146,6 +147,7 @@ export function BuyerAgreementForm({ title, defaultValues, agreementId }: BuyerA
           multiline
         />
       </Section>
+      <AgreementFormQuestions control={control} />
     </Screen>
   );
 }

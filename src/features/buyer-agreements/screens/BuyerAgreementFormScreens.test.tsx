@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { mockError, mockResponse } from '@test/api';
 import { buildCurrentUser } from '@test/factories';
 import { buildBuyerAgreement } from '@test/factories/buyerAgreements';
+import { buildQuestion } from '@test/factories/forms';
 import { renderScreen } from '@test/render';
 
 import { describeAgreement, getStatusTag } from '../agreementDisplay';
@@ -12,6 +13,10 @@ import { EditBuyerAgreementScreen, NewBuyerAgreementScreen } from './BuyerAgreem
 
 beforeEach(() => {
   mockResponse('get', '/me', buildCurrentUser());
+});
+
+beforeEach(() => {
+  mockResponse('post', '/buyer-agreements/form-questions', { formTitles: [], questions: [] });
 });
 
 function renderNewAgreement() {
@@ -35,6 +40,20 @@ it('sends the prefilled buyers and the rate in basis points', async () => {
     compensationBasisPoints: 255,
     compensationCents: null,
   });
+});
+
+it('sends the answers to the questions of the state’s form', async () => {
+  const questionnaire = { formTitles: ['Buyer Agency Agreement'], questions: [buildQuestion()] };
+  mockResponse('post', '/buyer-agreements/form-questions', questionnaire);
+  const requests = mockResponse('post', '/buyer-agreements', buildBuyerAgreement(), 201);
+  renderNewAgreement();
+
+  fireEvent.changeText(await screen.findByLabelText('Where is the closing?'), 'Badger Title');
+  await submitRate('3');
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toMatchObject({ formAnswers: { closing_location: 'Badger Title' } }),
+  );
 });
 
 it('asks for the compensation and suggests none', async () => {

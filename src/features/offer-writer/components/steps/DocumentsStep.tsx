@@ -12,6 +12,7 @@ import { useWriter } from '../../draft/WriterContext';
 import { WRITER_ERROR_MESSAGES } from '../../errorMessages';
 import { DocumentRow } from '../DocumentRow';
 import { MlsBanner } from '../ListingCard';
+import { OfferFormQuestions } from '../OfferFormQuestions';
 import { StepQuestion } from '../StepParts';
 
 const DOCUMENT_KINDS = [
@@ -33,6 +34,7 @@ export function DocumentsStep() {
             : undefined
         }
       />
+      <OfferFormQuestions />
       <DocumentSection title="Required" documents={documents.filter(({ isRequired }) => isRequired)} />
       <DocumentSection title="Optional" documents={documents.filter(({ isRequired }) => !isRequired)} />
       <AddDocumentButton />

@@ -1,0 +1,1 @@
+export { OfficeAnswersScreen as default } from '@/features/forms';

@@ -1,0 +1,1 @@
+export { FormMapperScreen as default } from '@/features/forms';

@@ -1,0 +1,1 @@
+export { FormSettingsScreen as default } from '@/features/forms';

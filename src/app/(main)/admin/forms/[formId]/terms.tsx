@@ -1,0 +1,1 @@
+export { FormTermsScreen as default } from '@/features/forms';

@@ -1,0 +1,1 @@
+export { FormLibraryScreen as default } from '@/features/forms';
