@@ -1,16 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { http } from 'msw';
 import type { ReactElement } from 'react';
 
 import type { OfferDetail, OfferVersionDetail } from '@/api/generated/api.schemas';
 import { getDevice } from '@/device';
 import { addCalendarDays, getToday } from '@/lib/dates';
-import { API_URL, mockError, mockNetworkError, mockResponse, mockServer } from '@test/api';
+import { mockError, mockNetworkError, mockResponse } from '@test/api';
 import { buildOffer, buildOfferTerms, buildOfferVersion } from '@test/factories/offers';
 import { renderScreen } from '@test/render';
 
 import { AcceptanceScreen, CounterScreen, OfferScreen, OffersScreen } from '.';
+
+// The card loads its own data and has its own tests.
+jest.mock('@/features/signatures', () => ({ SignatureCard: () => null }));
 
 const SHORTFALL_MESSAGE = 'The buyer will owe $2,425 of your compensation.';
 const ESCALATING_VERSION = buildOfferVersion({
@@ -19,8 +21,6 @@ const ESCALATING_VERSION = buildOfferVersion({
 
 function renderOffer(element: ReactElement, values: Partial<OfferDetail> = {}) {
   mockResponse('get', '/offers/offer-1', buildOffer(values));
-  // The signature card has tests of its own, so here it stays loading.
-  mockServer.use(http.get(`${API_URL}/signature-subject`, () => new Promise<never>(jest.fn())));
   renderScreen(element, { routeParams: { offerId: 'offer-1' } });
 }
 

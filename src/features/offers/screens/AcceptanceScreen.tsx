@@ -104,7 +104,7 @@ function AcceptanceForm({ offer, version, onSelectVersion }: AcceptanceFormProps
         name="acceptedOn"
         label="Effective date"
         timezone={offer.timezone}
-        hint="The day that the last party signed. Deadlines count from it."
+        hint="When the last party signed. Deadlines count from it."
       />
       <Row role="radiogroup" aria-label="Recent days">
         {Object.entries(recentDays).map(([label, calendarDate]) => (
@@ -169,9 +169,7 @@ function SignedCopyRow({ version }: { version: OfferVersionDetail }) {
       <ListGroup>
         <ListRow
           title={hasExecutedCopy ? 'Signed copy added' : 'Add the signed copy'}
-          subtitle={
-            hasExecutedCopy ? 'Tap to replace it' : 'Or later: it stays on the transaction’s checklist'
-          }
+          subtitle={hasExecutedCopy ? 'Tap to replace it' : 'Or later, from the checklist'}
           leading={
             <IconTile
               icon={hasExecutedCopy ? FileCheck : FileUp}

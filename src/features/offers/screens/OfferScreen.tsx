@@ -95,8 +95,8 @@ function OfferContent({ offer, now, onResend }: { offer: OfferDetail; now: strin
       )}
       <FollowUpSection offer={offer} />
       {counter && counter === shownVersion && (
-        <Section title="What the seller changed">
-          <TermChangeList changes={counter.changes} />
+        <Section title="What the counter changes">
+          <TermChangeList changes={counter.changes.filter(({ field }) => field !== 'expiresAt')} />
           {offer.counterWarnings.map((warning) => (
             <Banner key={warning.code} tone="warning" title={warning.message} />
           ))}
