@@ -12,6 +12,7 @@ from dev.seed.forms import seed_forms
 from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
 from dev.seed.resources import seed_resources
+from dev.seed.showings import seed_showings
 from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
 from dormer.sso.models import SsoProtocol
@@ -27,6 +28,7 @@ def add_sample_data(context: SeedContext) -> None:
     seed_offers(context)
     seed_contracts(context)
     seed_notifications(context)
+    seed_showings(context)
     seed_company_documents(context)
     seed_resources(context)
 

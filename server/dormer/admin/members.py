@@ -17,6 +17,7 @@ from dormer.core.pagination import Page, paginate
 from dormer.core.realtime import emit_to_user
 from dormer.core.search import match_search_terms
 from dormer.notifications.outbox import queue_email
+from dormer.showings.cleanup import release_member_showings
 from dormer.sso.identities import delete_sso_identities
 from dormer.users.access import get_visible_office
 from dormer.users.models import MemberStatus, Role, User
@@ -49,6 +50,7 @@ def deactivate_member(admin: User, user: User) -> None:
         _require_another_admin(user)
         user.active = False
         revoke_all_access(user)
+        release_member_showings(user)
         _record_change(admin, user, "member.deactivated", f"Deactivated {user.name}")
 
 

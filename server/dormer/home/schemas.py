@@ -3,6 +3,7 @@ from marshmallow import fields
 from dormer.core.schemas import ResponseSchema, get_response_schema
 from dormer.deadlines.schemas import DeadlineSchema
 from dormer.offers.schemas import OfferSummary
+from dormer.showings.schemas import Showing
 
 
 class HomeSchema(ResponseSchema):
@@ -13,3 +14,4 @@ class HomeSchema(ResponseSchema):
     # True if more deadlines are past due or due today than `deadlines` holds.
     has_more_due_deadlines = fields.Boolean()
     awaiting_offers = fields.List(fields.Nested(get_response_schema(OfferSummary)))
+    open_showings = fields.List(fields.Nested(get_response_schema(Showing)))

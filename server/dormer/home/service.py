@@ -10,6 +10,8 @@ from dormer.deadlines.models import Deadline
 from dormer.deadlines.scheduling import get_local_date
 from dormer.offers.overviews import list_awaiting_offers
 from dormer.offers.schemas import OfferSummary
+from dormer.showings.overviews import list_open_showings
+from dormer.showings.schemas import Showing
 from dormer.transactions.access import match_visible_transactions
 from dormer.transactions.models import Transaction, TransactionStatus
 from dormer.users.models import User
@@ -27,6 +29,7 @@ class Home:
     deadlines: Sequence[Deadline]
     has_more_due_deadlines: bool
     awaiting_offers: Sequence[OfferSummary]
+    open_showings: Sequence[Showing]
 
 
 def get_home(user: User) -> Home:
@@ -49,6 +52,7 @@ def get_home(user: User) -> Home:
         deadlines=deadlines,
         has_more_due_deadlines=has_more_due_deadlines,
         awaiting_offers=list_awaiting_offers(user, MAX_OFFER_COUNT),
+        open_showings=list_open_showings(user),
     )
 
 

@@ -9,6 +9,8 @@ class NotificationKind(StrEnum):
     OFFER_EXPIRING = "offer_expiring"
     OFFER_UPDATE = "offer_update"
     SIGNATURE_UPDATE = "signature_update"
+    SHOWING_REQUEST = "showing_request"
+    SHOWING_UPDATE = "showing_update"
     DELIVERY_FAILURE = "delivery_failure"
     WORK_REASSIGNED = "work_reassigned"
 
@@ -45,5 +47,17 @@ CHANNEL_POLICIES = {
         label="Signatures",
         description="When someone signs or declines a document.",
         email_by_default=True,
+    ),
+    NotificationKind.SHOWING_REQUEST: ChannelPolicy(
+        label="Showing requests",
+        description="When a colleague asks you to cover a showing.",
+        email_by_default=True,
+        is_time_critical=True,
+    ),
+    NotificationKind.SHOWING_UPDATE: ChannelPolicy(
+        label="Showing updates",
+        description="When a showing is accepted, cancelled or done, or nobody can take it.",
+        email_by_default=True,
+        is_time_critical=True,
     ),
 }

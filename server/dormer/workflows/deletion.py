@@ -10,11 +10,13 @@ from dormer.transactions.activity import record_activity
 from dormer.transactions.edit_conflicts import lock_record
 from dormer.transactions.models import Transaction
 from dormer.users.models import User
+from dormer.workflows.signals import transaction_deleted
 
 
 def delete_transaction(transaction: Transaction, actor: User) -> None:
     """Delete the transaction with everything on it, or archive it if it `requires_retention`."""
     lock_record(transaction)
+    transaction_deleted.send(transaction)
     cancel_queued_messages(transaction.id)
     publish_deadline_changes(transaction)
     if transaction.requires_retention:

@@ -4,3 +4,6 @@ from blinker import Signal
 
 # Sent with a transaction whose contract ends, before its status and dates change.
 contract_ended = Signal()
+
+# Sent with a transaction before it is deleted or archived.
+transaction_deleted = Signal()

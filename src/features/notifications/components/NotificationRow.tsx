@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Signature from 'lucide-react-native/icons/signature';
 import { View } from 'react-native';
@@ -19,6 +20,8 @@ const KIND_ICONS: Partial<Record<InboxNotification['kind'], IconComponent>> = {
   offer_expiring: Hourglass,
   offer_update: FilePen,
   signature_update: Signature,
+  showing_request: KeyRound,
+  showing_update: KeyRound,
   delivery_failure: MailWarning,
 };
 
