@@ -192,9 +192,9 @@ def _find_unstated_terms(
             term_groups[missing_forms.get(term.key, term.key)].append(term)
     for terms in term_groups.values():
         message = (
-            f"{forms[0].title} can’t state {' or '.join(term.label for term in terms)}. "
+            f"The form can’t state {' or '.join(term.label for term in terms)}. "
             f"That needs {missing_forms.get(terms[0].key, 'an addendum')}. "
-            "Ask an admin to add it to the form library, or change the terms."
+            "Ask an admin for it, or change the terms."
         )
         yield FormProblem(ProblemCode.MISSING_FORM, terms[0].value_names[0], message)
 

@@ -156,11 +156,14 @@ def _replace_preview(form: LibraryForm, preview_file: StoredFile | None) -> None
 
 
 def _require_no_competing_form(form: LibraryForm) -> None:
-    if form.purpose == FormPurpose.ADDENDUM:
+    """Addenda compete only with another copy of the same edition."""
+    if form.purpose == FormPurpose.ADDENDUM and not form.has_ready_map:
         return
     statement = select(LibraryForm).filter_by(
         brokerage_id=form.brokerage_id, purpose=form.purpose, is_enabled=True
     )
+    if form.purpose == FormPurpose.ADDENDUM:
+        statement = statement.filter_by(edition_key=form.edition_key)
     for other in db.session.scalars(statement.where(LibraryForm.id != form.id)):
         if is_overlapping(form.applicability, other.applicability):
             message = (

@@ -123,7 +123,7 @@ def test_term_without_a_field_names_the_missing_form():
     (problem,) = evaluate_forms([contract], {"escalation_cap": "505,000.00"}, {}, {}).problems
 
     assert problem.message.startswith(
-        "Form can’t state the escalation clause. That needs the escalation rider."
+        "The form can’t state the escalation clause. That needs the escalation rider."
     )
 
 

@@ -1,7 +1,8 @@
 import pytest
 
 from dev.sample_forms import draw_addendum, draw_form, draw_purchase_contract
-from dormer.forms.applicability import FormPropertyType
+from dormer.forms.applicability import FormPropertyType, FormPurpose
+from tests.factories import update_record
 from tests.files.contents import build_upload, encrypt_pdf, make_image, make_pdf
 from tests.forms.factories import create_sample_form
 from tests.forms.reading import read_pages
@@ -202,6 +203,17 @@ def test_checkboxes_cover_only_the_terms_of_their_options(admin_client, admin):
     has_field_by_key = {term["key"]: term["hasField"] for term in terms}
 
     assert (has_field_by_key["loan"], has_field_by_key["seller_financing"]) == (True, False)
+
+
+def test_two_copies_of_a_ready_addendum_cannot_both_be_enabled(admin_client, admin):
+    forms = [
+        create_sample_form(admin, ADDENDUM, FormPurpose.ADDENDUM, is_enabled=is_enabled)
+        for is_enabled in (True, False)
+    ]
+    for form in forms:
+        update_record(form, edition_key="texas-40-11")
+
+    assert list(enable(admin_client, f"/forms/{forms[1].id}").json["fields"]) == ["applicability"]
 
 
 def test_deleted_form_leaves_the_library(admin_client, form_path, read_preview):

@@ -436,6 +436,15 @@ def test_texas_contract_alone_names_each_missing_addendum(admin, samples_directo
     assert find_missing(messages, ["(TREC 40-11)", "(TREC 56-0)", "(TREC 36-11)"]) == []
 
 
+def test_texas_waived_hoa_review_still_needs_its_addendum(admin, samples_directory, open_draft):
+    enable_real_forms(admin, samples_directory, *TEXAS_FILE_STEMS[:-1])
+
+    draft = open_draft(TEXAS_TERMS, contingencies=replace(TEXAS_TERMS.contingencies, hoa_review=WAIVED))
+
+    (message,) = list_error_messages(draft)
+    assert "(TREC 36-11)" in message
+
+
 def test_texas_sale_of_home_names_its_addendum(texas_forms, open_draft):
     (message,) = list_error_messages(open_draft(TEXAS_TERMS, has_home_to_sell=True))
 

@@ -65,7 +65,7 @@ export function FormQuestions({ questionnaire, answers, onChange, marksUnanswere
         <ListGroup>
           <ListRow
             title={formatCount(defaultedQuestions.length, 'more blank')}
-            subtitle="Optional, or filled with your office’s usual answer"
+            subtitle="Optional, or already filled in"
             trailing={<Icon icon={showsDefaults ? ChevronUp : ChevronDown} />}
             onPress={() => setShowsDefaults(!showsDefaults)}
           />
