@@ -70,7 +70,7 @@ def save_connection(admin: User, connection_input: SsoConnectionInput) -> None:
         **{name: getattr(connection_input, name) or None for name in field_names},
     )
     if connection_input.client_secret and protocol != SsoProtocol.SAML:
-        connection.encrypted_client_secret = encrypt_secret(connection_input.client_secret.strip())
+        connection.encrypted_client_secret = encrypt_secret(connection_input.client_secret)
     else:
         connection.encrypted_client_secret = _find_reusable_secret(connection)
     _require_fields(connection)

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from marshmallow import fields
 
-from dormer.core.fields import Email, Secret, TextField
+from dormer.core.fields import Email, TextField
 from dormer.core.schemas import ResponseSchema
 from dormer.sso.models import SsoProtocol
 
@@ -44,7 +44,7 @@ class SsoConnectionInput:
     protocol: SsoProtocol
     client_id: str | None = None
     # Omit to keep the stored secret, which is allowed while the provider's addresses stay the same.
-    client_secret: Secret | None = None
+    client_secret: str | None = None
     issuer_url: str | None = None
     authorization_url: str | None = None
     token_url: str | None = None
