@@ -27,6 +27,13 @@ test('profile and security', async ({ page }) => {
 
   await openApp(page, agent, '/profile');
   await captureAt('Appearance', 'profile');
+  await getButton(page, 'Change photo').click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose a photo').click(),
+  ]);
+  await chooser.setFiles('assets/icon.png');
+  await captureAt('Photo saved', 'photo');
   await getButton(page, /Your details/).click();
   await captureAt('License number', 'details');
   await getButton(page, 'Go back').click();
@@ -54,7 +61,7 @@ test('profile and security', async ({ page }) => {
   await captureAt('Confirm it’s you', 'fresh-sign-in');
 
   await submitPassword(page, agent);
-  await captureAt('Open your authenticator', 'sign-in-authenticator');
+  await captureAt('Open your authenticator app', 'sign-in-authenticator');
   await getButton(page, 'Use a recovery code').click();
   await captureAt('works once', 'sign-in-recovery-code');
   await submitEmail(page, agent.email);

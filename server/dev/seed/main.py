@@ -9,6 +9,7 @@ from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
 from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
+from dev.seed.members import seed_member_changes
 from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
 from dev.seed.resources import seed_resources
@@ -35,7 +36,9 @@ def add_sample_data(context: SeedContext) -> None:
 
 def seed_development_data() -> None:
     seed_street_addresses()
-    add_sample_data(create_brokerage("Northlake Realty", PRIMARY_DOMAIN))
+    primary_context = create_brokerage("Northlake Realty", PRIMARY_DOMAIN)
+    add_sample_data(primary_context)
+    seed_member_changes(primary_context)
     add_sample_data(create_brokerage("Riverbend Homes", "riverbend.example"))
     create_brokerage("Prairie Key Realty", "prairiekey.example", subscription_active=False)
     for protocol in SsoProtocol:

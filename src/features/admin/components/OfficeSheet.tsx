@@ -53,6 +53,8 @@ export function OfficeSheet({ office, onClose }: { office?: Office; onClose: () 
         name="postalAddress"
         label="Postal address"
         placeholder="Street, city, state and ZIP"
+        multiline
+        submitBehavior="blurAndSubmit"
         autoCapitalize="words"
       />
       <Row align="flex-start" gap="md">

@@ -35,8 +35,8 @@ export const SETUP_STEPS: SetupStep[] = [
   {
     key: 'hasOfferForm',
     title: 'Choose your offer form',
-    reason: 'What your agents write offers on',
-    path: '/admin/purchase-agreement',
+    reason: 'Upload yours, or approve the built-in agreement',
+    path: '/admin/forms',
   },
   {
     key: 'hasMembers',

@@ -84,9 +84,7 @@ function ReportCard({ report }: { report: IntegrationReport }) {
             <Text variant="bodyStrong">{report.name}</Text>
             <Tag {...getStatusTag(report)} />
           </Row>
-          <Text variant="caption">
-            {report.isConfigured ? (successText ?? 'No success so far') : setupText}
-          </Text>
+          <Text variant="caption">{report.isConfigured ? (successText ?? 'Configured') : setupText}</Text>
         </Column>
       </Row>
       {report.lastErrorAt && (

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import { completePasswordSignIn, startPasswordSignIn } from '@/api/generated/api';
 import { FieldError } from '@/components/form';
-import { Button, Column, showSuccess } from '@/components/ui';
+import { Button, Column, showSuccess, Text } from '@/components/ui';
 import { getDevice } from '@/device';
 
 import { CodeInput } from './CodeInput';
@@ -13,12 +13,6 @@ import { RecoveryCodeForm } from './RecoveryCodeForm';
 import type { SignInProps } from './SignInButtons';
 import { SIGN_IN_ERROR_MESSAGES } from '../errorMessages';
 import type { PendingSignIn } from '../hooks/usePasswordForm';
-
-export function describeCodeSource({ credentials, challenge }: PendingSignIn) {
-  return challenge.method === 'authenticator'
-    ? { title: 'Open your authenticator', description: 'Enter the six-digit code it shows for Dormer.' }
-    : { title: 'Check your email', description: `Enter the six-digit code we sent to ${credentials.email}.` };
-}
 
 /** The second factor of a password sign-in: an emailed, authenticator or recovery code. */
 export function CodeEntry({ pendingSignIn, onSignedIn }: SignInProps & { pendingSignIn: PendingSignIn }) {
@@ -54,6 +48,11 @@ export function CodeEntry({ pendingSignIn, onSignedIn }: SignInProps & { pending
   }
   return (
     <Column>
+      <Text color="foregroundMuted">
+        {method === 'authenticator'
+          ? 'Open your authenticator app, and enter the six digits it shows for Dormer.'
+          : `Check your email. We sent six digits to ${pendingSignIn.credentials.email}.`}
+      </Text>
       <CodeInput key={`${challengeId}:${failedAttemptCount}`} onComplete={verification.mutate} />
       {error && <FieldError message={getErrorMessage(error, SIGN_IN_ERROR_MESSAGES)} />}
       {verification.isPending ? (

@@ -6,7 +6,7 @@ import type { TokenPair } from '@/api/generated/api.schemas';
 import { FormError, SubmitButton } from '@/components/form';
 import { Column, Sheet, Text } from '@/components/ui';
 
-import { CodeEntry, describeCodeSource } from './CodeEntry';
+import { CodeEntry } from './CodeEntry';
 import { CurrentPasswordField } from './PasswordFields';
 import { PasskeyButton, SsoButton } from './SignInButtons';
 import { type PendingSignIn, usePasswordForm } from '../hooks/usePasswordForm';
@@ -23,15 +23,11 @@ export function FreshSignInSheet({ onClose }: { onClose: (isConfirmed: boolean) 
 
   return (
     <Sheet title="Confirm it’s you" onClose={() => onClose(false)}>
-      <Text color="foregroundMuted">
-        {pendingSignIn
-          ? describeCodeSource(pendingSignIn).description
-          : 'This changes who can get into Dormer, so sign in again first.'}
-      </Text>
       {pendingSignIn ? (
         <CodeEntry pendingSignIn={pendingSignIn} onSignedIn={confirmSignIn} />
       ) : (
         <Column>
+          <Text color="foregroundMuted">This changes who can get into Dormer, so sign in again first.</Text>
           {brokerage.ssoEnforced ? (
             <SsoButton email={email} forceLogin onSignedIn={confirmSignIn} />
           ) : (

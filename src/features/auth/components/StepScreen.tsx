@@ -4,7 +4,7 @@ import { Column, Screen, StackHeader, Text } from '@/components/ui';
 
 interface StepScreenProps {
   title: string;
-  description: string;
+  description?: string;
   onBack: () => void;
   footer?: ReactNode;
   children?: ReactNode;
@@ -18,10 +18,10 @@ export function StepScreen({ title, description, onBack, footer, children }: Ste
       offlineMessage="Signing in needs a connection."
       footer={footer}
     >
-      <Column fill gap="xl">
+      <Column fill gap={description ? 'xl' : 'sm'}>
         <Column gap="xs">
           <Text variant="title">{title}</Text>
-          <Text color="foregroundMuted">{description}</Text>
+          {description ? <Text color="foregroundMuted">{description}</Text> : null}
         </Column>
         {children}
       </Column>

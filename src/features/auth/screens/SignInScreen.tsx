@@ -7,7 +7,7 @@ import type { Lookup } from '@/api/generated/api.schemas';
 import { saveLogin } from '@/api/login';
 import { Button, EmptyState, Screen } from '@/components/ui';
 
-import { CodeEntry, describeCodeSource } from '../components/CodeEntry';
+import { CodeEntry } from '../components/CodeEntry';
 import { EmailStep } from '../components/EmailStep';
 import { PasswordStep } from '../components/PasswordStep';
 import { SsoStep } from '../components/SsoStep';
@@ -70,7 +70,7 @@ export function SignInScreen() {
       return <SsoStep email={email} brokerageName={step.lookup.brokerageName} onBack={restart} />;
     case 'code':
       return (
-        <StepScreen {...describeCodeSource(step.pendingSignIn)} onBack={restart}>
+        <StepScreen title="Enter your code" onBack={restart}>
           <CodeEntry pendingSignIn={step.pendingSignIn} onSignedIn={saveLogin} />
         </StepScreen>
       );
