@@ -4,14 +4,14 @@ from importlib import import_module
 from pathlib import Path
 from types import ModuleType
 
-from flask import Flask, Response, request
+from flask import Flask, Response, current_app, request
 from flask_mail import Mail
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules
 
 from dormer.auth.authentication import authenticate_request, authenticate_socket
-from dormer.core.api import create_api
+from dormer.core.api import create_api, get_max_upload_bytes
 from dormer.core.background import create_celery
 from dormer.core.database import commit_session, db, rollback_session
 from dormer.core.errors import register_error_handlers
@@ -24,7 +24,6 @@ from dormer.integrations.registry import Integrations
 from dormer.users.access import find_current_user
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
-MAX_MULTIPART_BODY_BYTES = 100 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
@@ -78,7 +77,8 @@ def _register_request_hooks(app: Flask, settings: Settings) -> None:
 
 def _limit_body_size() -> None:
     is_multipart = request.mimetype == "multipart/form-data"
-    request.max_content_length = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_JSON_BODY_BYTES
+    view = current_app.view_functions.get(request.endpoint or "")
+    request.max_content_length = get_max_upload_bytes(view) if is_multipart else MAX_JSON_BODY_BYTES
 
 
 def _replay_idempotent_request() -> Response | None:

@@ -5,7 +5,7 @@ import unicodedata
 from dataclasses import dataclass
 
 from dormer.admin.member_schemas import MAX_INVITATION_COUNT
-from dormer.admin.spreadsheets import SpreadsheetError, Table, read_tables
+from dormer.core.spreadsheets import SpreadsheetError, Table, read_tables
 
 MAX_HEADER_ROW_INDEX = 20
 

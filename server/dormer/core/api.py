@@ -12,6 +12,8 @@ from marshmallow import Schema, fields
 from dormer.core.pagination import get_page_schema
 from dormer.core.schemas import RequestSchema, get_request_schema, get_response_schema
 
+DEFAULT_MAX_UPLOAD_BYTES = 100 * 1024 * 1024
+
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
 
@@ -89,6 +91,20 @@ def allow_anonymous(view: ViewT) -> ViewT:
 
 def is_anonymous_allowed(view: Callable[..., Any]) -> bool:
     return getattr(view, "allows_anonymous", False)
+
+
+def limit_upload_size(max_bytes: int) -> ViewDecorator:
+    """Give a view its own limit on a multipart body. The limit applies before the body is read."""
+
+    def mark_view(view: ViewT) -> ViewT:
+        view.__dict__["max_upload_bytes"] = max_bytes
+        return view
+
+    return mark_view
+
+
+def get_max_upload_bytes(view: Callable[..., Any] | None) -> int:
+    return getattr(view, "max_upload_bytes", DEFAULT_MAX_UPLOAD_BYTES)
 
 
 class ErrorSchema(Schema):

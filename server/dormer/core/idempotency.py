@@ -15,6 +15,7 @@ from dormer.core.errors import ApiError
 
 KEY_RETENTION = timedelta(days=30)
 MAX_KEY_LENGTH = 200
+HASH_CHUNK_BYTES = 1024 * 1024
 WRITE_METHODS = {"POST", "PUT", "PATCH", "DELETE"}
 
 
@@ -74,7 +75,9 @@ def _hash_request() -> str:
     # A multipart body is hashed by its parts, because its boundary differs between attempts.
     digest.update(repr(list(request.form.items(multi=True))).encode())
     for _, file in request.files.items(multi=True):
-        digest.update(hashlib.sha256(file.read()).digest())
+        while chunk := file.read(HASH_CHUNK_BYTES):
+            digest.update(chunk)
+        digest.update(str(file.tell()).encode())
         file.seek(0)
     digest.update(request.get_data())
     return digest.hexdigest()

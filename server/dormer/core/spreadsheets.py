@@ -51,7 +51,7 @@ def _read_workbook(content: bytes) -> list[Table]:
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             if sum(entry.file_size for entry in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-                raise SpreadsheetError("That workbook is too large. Save the member list alone as CSV.")
+                raise SpreadsheetError("That workbook is too large. Save the list alone as CSV.")
         workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         return [
             [
