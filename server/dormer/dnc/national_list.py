@@ -1,14 +1,20 @@
 """The brokerage's copy of the national registry, by area code."""
 
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, insert, select
 
 from dormer.core.database import db
 from dormer.dnc.bitmaps import Bitmap, encode_segments
 from dormer.dnc.models import DncAreaCode, DncBitmapSegment
+
+
+def list_area_codes(brokerage_id: UUID) -> Sequence[DncAreaCode]:
+    statement = select(DncAreaCode).filter_by(brokerage_id=brokerage_id).order_by(DncAreaCode.area_code)
+    return db.session.scalars(statement).all()
 
 
 def replace_area_code(brokerage_id: UUID, area_code: int, bitmap: Bitmap, list_date: date) -> DncAreaCode:
