@@ -29,7 +29,6 @@ blueprint = ApiBlueprint("showings", __name__)
 def get_showing_overview() -> ShowingOverview:
     user = get_current_user()
     return ShowingOverview(
-        fee_cents=user.office.showing_fee_cents,
         is_paused=availability.is_agent_paused(user),
         active_showings=overviews.list_active_showings(user),
     )

@@ -103,7 +103,6 @@ class Showing:
 
 @dataclass(frozen=True, kw_only=True)
 class ShowingOverview:
-    fee_cents: int
     is_paused: bool
     active_showings: list[Showing]
 

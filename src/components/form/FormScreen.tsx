@@ -11,6 +11,7 @@ interface FormScreenProps<Values extends FieldValues> {
   form: Pick<ZodForm<Values>, 'control' | 'submit'>;
   title: string;
   submitLabel?: string;
+  offlineMessage?: string;
   children: ReactNode;
 }
 
@@ -19,13 +20,14 @@ export function FormScreen<Values extends FieldValues>({
   form,
   title,
   submitLabel = 'Save',
+  offlineMessage = 'Saving this needs a connection.',
   children,
 }: FormScreenProps<Values>) {
   useDiscardGuard(form.control);
   return (
     <Screen
       header={<StackHeader title={title} />}
-      offlineMessage="Saving this needs a connection."
+      offlineMessage={offlineMessage}
       footer={
         <>
           <FormError form={form} />

@@ -29,11 +29,13 @@ interface SummaryCardProps {
   label: string;
   /** One plain sentence that says what the screen's figures mean. */
   sentence?: string;
+  /** A figure at the top right. */
+  trailing?: ReactNode;
   children?: ReactNode;
 }
 
 /** The glowing card. A screen has at most one. */
-export function SummaryCard({ label, sentence, children }: SummaryCardProps) {
+export function SummaryCard({ label, sentence, trailing, children }: SummaryCardProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -45,9 +47,12 @@ export function SummaryCard({ label, sentence, children }: SummaryCardProps) {
         style={[StyleSheet.absoluteFill, { borderRadius: radii.card - 1 }]}
       />
       <View style={{ gap: 2 }}>
-        <Text variant="captionMedium" color="accent">
-          {label}
-        </Text>
+        <Row justify="space-between">
+          <Text variant="captionMedium" color="accent">
+            {label}
+          </Text>
+          {trailing}
+        </Row>
         {sentence ? <Text variant="lead">{sentence}</Text> : null}
       </View>
       {children}

@@ -10,6 +10,7 @@ export * from './Header';
 export * from './Icon';
 export * from './Input';
 export * from './Layout';
+export * from './LinkButton';
 export * from './List';
 export * from './PagedList';
 export * from './Progress';

@@ -13,6 +13,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { CurrentUserRole } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
@@ -43,6 +44,14 @@ export const ADMIN_LINKS: AdminLink[] = [
     description: 'Addresses, time zones and showing prices',
     icon: Building,
     path: '/admin/offices',
+    roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Showing fees',
+    description: 'Export who owes whom, by month',
+    icon: Wallet,
+    path: '/showings/fees',
     roles: ['staff', 'admin'],
   },
   {

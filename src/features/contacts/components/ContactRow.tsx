@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Party } from '@/api/generated/api.schemas';
-import { type IconComponent, IconButton, ListRow, Row, showFailure } from '@/components/ui';
+import { LinkButton, ListRow, Row } from '@/components/ui';
 import { joinFacts } from '@/lib/text';
 import { spacing } from '@/theme';
 
@@ -35,9 +35,4 @@ export function ContactRow({ party, onPress }: { party: Party; onPress: () => vo
       {isStacked && buttons}
     </>
   );
-}
-
-function LinkButton({ icon, label, url }: { icon: IconComponent; label: string; url: string }) {
-  const openLink = () => Linking.openURL(url).catch(() => showFailure('This device has no app for that.'));
-  return <IconButton icon={icon} label={label} variant="plain" color="accent" onPress={openLink} />;
 }

@@ -17,6 +17,7 @@ import {
 import { SetupChecklist } from '@/features/admin';
 import { InAppReminders, useOpenDeadlines } from '@/features/deadlines';
 import { AwaitingOffersSection } from '@/features/offers';
+import { OpenShowingsSection } from '@/features/showings';
 import { SyncFailureBanner } from '@/features/sync';
 import { formatCents } from '@/lib/money';
 import { useNow } from '@/lib/useNow';
@@ -65,12 +66,15 @@ export function HomeScreen() {
               now={now}
             />
           ) : (
-            <EmptyState
-              icon={House}
-              title="No transactions yet — create your first"
-              message="Deadlines, contacts and documents for each home stay together, from listing to closing."
-              action={NEW_TRANSACTION_ACTION}
-            />
+            <>
+              <OpenShowingsSection showings={home.openShowings} now={now} />
+              <EmptyState
+                icon={House}
+                title="No transactions yet — create your first"
+                message="Deadlines, contacts and documents for each home stay together, from listing to closing."
+                action={NEW_TRANSACTION_ACTION}
+              />
+            </>
           )
         }
       </QueryBoundary>
@@ -110,6 +114,7 @@ function Dashboard({ home, deadlines, unsentTransactionCount, now }: DashboardPr
       </Row>
       <InAppReminders />
       <DeadlinesSection deadlines={deadlines} now={now} />
+      <OpenShowingsSection showings={home.openShowings} now={now} />
       <AwaitingOffersSection offers={home.awaitingOffers} now={now} />
     </>
   );

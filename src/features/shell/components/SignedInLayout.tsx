@@ -8,6 +8,7 @@ import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
 import { useDeadlineSync } from '@/features/deadlines';
 import { useOfferSync } from '@/features/offers';
+import { useShowingSync } from '@/features/showings';
 import { useOfflineTransactions } from '@/features/transactions';
 import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
 import { UserQueryProvider } from '@/offline/UserQueryProvider';
@@ -45,6 +46,7 @@ function SignedInStack() {
   useSocketInvalidation('member:changed', currentUserQueryOptions.queryKey);
   useDeadlineSync();
   useOfferSync();
+  useShowingSync();
   useOfflineTransactions();
   return (
     <Stack screenOptions={stackOptions}>

@@ -2,6 +2,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import House from 'lucide-react-native/icons/house';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ const TABS = [
   { routeName: 'index', label: 'Home', icon: House },
   { routeName: 'transactions', label: 'Transactions', icon: FolderOpen },
   { routeName: 'offers', label: 'Offers', icon: FilePenLine },
+  { routeName: 'showings', label: 'Showings', icon: KeyRound },
   { routeName: 'office', label: 'Office', icon: LayoutGrid },
 ];
 

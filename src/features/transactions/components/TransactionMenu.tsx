@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import type { TransactionOverview } from '@/api/generated/api.schemas';
 import { ActionSheet, type SheetAction } from '@/components/ui';
@@ -34,6 +35,11 @@ export function TransactionMenu({ transaction, onMarkClosed, onClose }: Transact
     onPress: openScreen('edit'),
   };
   const onlineActions: (SheetAction | false)[] = [
+    (status === 'listing' || status === 'under_contract') && {
+      label: 'Request showing help',
+      icon: UserPlus,
+      onPress: () => router.push(`/showings/new?transactionId=${id}`),
+    },
     status === 'listing' && {
       label: 'Mark under contract',
       icon: Handshake,

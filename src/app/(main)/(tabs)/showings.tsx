@@ -1,0 +1,1 @@
+export { ShowingsScreen as default } from '@/features/showings';

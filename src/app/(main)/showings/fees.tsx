@@ -1,0 +1,1 @@
+export { ShowingFeesScreen as default } from '@/features/showings';

@@ -1,0 +1,1 @@
+export { RequestHelpScreen as default } from '@/features/showings';
