@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from dev.accounting import add_development_accounting
 from dev.mls.client import add_development_mls
 from dev.sms import LoggingSmsSender
 from dormer.core.settings import Settings
@@ -14,5 +15,6 @@ def create_development_integrations(settings: Settings) -> Integrations:
     return replace(
         integrations,
         create_mls_client=add_development_mls(integrations.create_mls_client),
+        create_accounting_client=add_development_accounting(integrations.create_accounting_client),
         sms_sender=LoggingSmsSender(),
     )

@@ -1,10 +1,13 @@
 """Builds the production integrations from settings."""
 
+from functools import partial
+
 from flask import Flask
 
 from dormer.app import create_app
 from dormer.core.outbound_http import OutboundHttpClient
 from dormer.core.settings import Settings
+from dormer.integrations.accounting.feed_client import FeedClient
 from dormer.integrations.mail import SmtpMailSender
 from dormer.integrations.mls.reso_client import create_reso_client_factory
 from dormer.integrations.registry import Integrations
@@ -37,6 +40,7 @@ def create_integrations(settings: Settings) -> Integrations:
         sms_sender=create_sms_sender(settings, http_client),
         http_client=http_client,
         create_mls_client=create_reso_client_factory(http_client),
+        create_accounting_client=partial(FeedClient, http_client),
     )
 
 

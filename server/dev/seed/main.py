@@ -3,6 +3,7 @@
 from dev.seed.addresses import seed_street_addresses
 from dev.seed.brokerages import PRIMARY_DOMAIN, create_brokerage
 from dev.seed.buyer_agreements import seed_buyer_agreements
+from dev.seed.commissions import seed_commissions
 from dev.seed.company_documents import seed_company_documents
 from dev.seed.context import SeedContext
 from dev.seed.contracts import seed_contracts
@@ -13,6 +14,7 @@ from dev.seed.members import seed_member_changes
 from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
 from dev.seed.resources import seed_resources
+from dev.seed.roster import seed_referrals
 from dev.seed.showings import seed_showings
 from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
@@ -30,6 +32,8 @@ def add_sample_data(context: SeedContext) -> None:
     seed_contracts(context)
     seed_notifications(context)
     seed_showings(context)
+    seed_commissions(context)
+    seed_referrals(context)
     seed_company_documents(context)
     seed_resources(context)
 

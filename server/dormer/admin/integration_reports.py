@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from dormer.admin.schemas import IntegrationKind, IntegrationReport
+from dormer.brokerages.models import Brokerage
+from dormer.commissions.connections import get_accounting_connection
 from dormer.core.database import db
 from dormer.integrations.registry import get_integrations
 from dormer.listings.models import MlsConnection
@@ -13,10 +15,12 @@ from dormer.notifications.models import OutboxChannel, OutboxMessage, OutboxStat
 from dormer.sso.connections import find_connection
 
 
-def list_integration_reports(brokerage_id: UUID) -> list[IntegrationReport]:
+def list_integration_reports(brokerage: Brokerage) -> list[IntegrationReport]:
+    brokerage_id = brokerage.id
     has_sms_gateway = get_integrations().sms_sender is not None
     return [
         *_list_mls_reports(brokerage_id),
+        *([_build_accounting_report(brokerage_id)] if brokerage.commissions_enabled else []),
         _build_sso_report(brokerage_id),
         _build_outbox_report(brokerage_id, OutboxChannel.EMAIL, "Email", is_configured=True),
         _build_outbox_report(brokerage_id, OutboxChannel.SMS, "Text messages", is_configured=has_sms_gateway),
@@ -36,6 +40,18 @@ def _list_mls_reports(brokerage_id: UUID) -> list[IntegrationReport]:
         for connection in db.session.scalars(statement)
     ]
     return reports or [IntegrationReport(kind=IntegrationKind.MLS, name="MLS", is_configured=False)]
+
+
+def _build_accounting_report(brokerage_id: UUID) -> IntegrationReport:
+    connection = get_accounting_connection(brokerage_id)
+    return IntegrationReport(
+        kind=IntegrationKind.ACCOUNTING,
+        name="Accounting",
+        is_configured=connection.feed_url is not None or connection.synced_at is not None,
+        last_success_at=connection.synced_at,
+        last_error_at=connection.failed_at,
+        last_error=connection.failure_explanation,
+    )
 
 
 def _build_sso_report(brokerage_id: UUID) -> IntegrationReport:

@@ -3,10 +3,11 @@
 from marshmallow import ValidationError
 
 from dormer.admin.invitations import InvitationContext, list_invitation_errors, load_invitation_context
-from dormer.admin.member_columns import MemberRecord, normalize_label, read_member_sheet
+from dormer.admin.member_columns import read_member_sheet
 from dormer.admin.member_schemas import ImportRowOutcome, Invitation, MemberImportPreview, MemberImportRow
 from dormer.core.errors import flatten_field_errors
 from dormer.core.schemas import get_request_schema
+from dormer.core.sheet_columns import SheetRecord, normalize_label
 from dormer.files.thread_pool import run_in_thread
 from dormer.users.models import Role, User
 
@@ -40,7 +41,7 @@ def preview_member_import(inviter: User, content: bytes) -> MemberImportPreview:
 
 
 def _preview_record(
-    context: InvitationContext, record: MemberRecord, row_numbers_by_email: dict[str, int]
+    context: InvitationContext, record: SheetRecord, row_numbers_by_email: dict[str, int]
 ) -> MemberImportRow:
     values = record.values
     email = values.get("email", "").lower().removeprefix("mailto:")

@@ -78,9 +78,7 @@ def get_setup_progress() -> SetupProgress:
 @require_role(Role.ADMIN)
 @blueprint.returns(IntegrationReportList)
 def list_integration_reports() -> IntegrationReportList:
-    return IntegrationReportList(
-        integration_reports.list_integration_reports(get_current_user().brokerage_id)
-    )
+    return IntegrationReportList(integration_reports.list_integration_reports(get_current_user().brokerage))
 
 
 @blueprint.get("/audit-log")

@@ -70,6 +70,7 @@ class SetupProgress:
 
 class IntegrationKind(StrEnum):
     MLS = "mls"
+    ACCOUNTING = "accounting"
     SSO = "sso"
     EMAIL = "email"
     SMS = "sms"

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import exists, func, select
 
+from dormer.commissions.summary import get_pending_total
 from dormer.core.clock import get_today
 from dormer.core.database import db
 from dormer.deadlines.access import select_agenda_deadlines
@@ -26,6 +27,7 @@ class Home:
     has_transactions: bool
     active_transaction_count: int
     under_contract_cents: int
+    pending_commission_cents: int | None
     deadlines: Sequence[Deadline]
     has_more_due_deadlines: bool
     awaiting_offers: Sequence[OfferSummary]
@@ -49,6 +51,7 @@ def get_home(user: User) -> Home:
         has_transactions=has_transactions,
         active_transaction_count=active_transaction_count,
         under_contract_cents=under_contract_cents,
+        pending_commission_cents=get_pending_total(user),
         deadlines=deadlines,
         has_more_due_deadlines=has_more_due_deadlines,
         awaiting_offers=list_awaiting_offers(user, MAX_OFFER_COUNT),

@@ -6,6 +6,7 @@ from typing import cast
 from flask import current_app
 
 from dormer.core.outbound_http import OutboundHttpClient
+from dormer.integrations.accounting.client import AccountingClientFactory
 from dormer.integrations.mail import MailSender
 from dormer.integrations.mls.client import MlsClientFactory
 from dormer.integrations.sms import SmsSender
@@ -19,6 +20,7 @@ class Integrations:
     sms_sender: SmsSender | None
     http_client: OutboundHttpClient
     create_mls_client: MlsClientFactory
+    create_accounting_client: AccountingClientFactory
 
 
 def get_integrations() -> Integrations:

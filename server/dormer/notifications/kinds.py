@@ -11,6 +11,7 @@ class NotificationKind(StrEnum):
     SIGNATURE_UPDATE = "signature_update"
     SHOWING_REQUEST = "showing_request"
     SHOWING_UPDATE = "showing_update"
+    REFERRAL = "referral"
     DELIVERY_FAILURE = "delivery_failure"
     WORK_REASSIGNED = "work_reassigned"
 
@@ -42,6 +43,11 @@ CHANNEL_POLICIES = {
         label="Offer updates",
         description="When an offer’s status changes.",
         email_by_default=False,
+    ),
+    NotificationKind.REFERRAL: ChannelPolicy(
+        label="Referrals",
+        description="When a colleague refers a client to you.",
+        email_by_default=True,
     ),
     NotificationKind.SIGNATURE_UPDATE: ChannelPolicy(
         label="Signatures",

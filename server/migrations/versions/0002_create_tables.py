@@ -47,6 +47,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("house_number", "search_text", name=op.f("pk_street_addresses")),
     )
     op.create_table(
+        "accounting_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("feed_url", sa.Text(), nullable=True),
+        sa.Column("encrypted_token", sa.Text(), nullable=True),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "credentials_rejected",
+                "forbidden_address",
+                "unreachable",
+                "timeout",
+                "response_too_large",
+                "invalid_response",
+                name="accountingfailure",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=True,
+        ),
+        sa.Column("synced_row_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_row_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_accounting_connections_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounting_connections")),
+        sa.UniqueConstraint("brokerage_id", name=op.f("uq_accounting_connections_brokerage_id")),
+    )
+    op.create_index(
+        op.f("ix_accounting_connections_sync_due_at"), "accounting_connections", ["sync_due_at"], unique=False
+    )
+    op.create_table(
         "dnc_area_codes",
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
         sa.Column("area_code", sa.SmallInteger(), nullable=False),
@@ -990,6 +1028,7 @@ def upgrade() -> None:
                 "signature_update",
                 "showing_request",
                 "showing_update",
+                "referral",
                 "delivery_failure",
                 "work_reassigned",
                 name="notificationkind",
@@ -1023,6 +1062,7 @@ def upgrade() -> None:
                 "signature_update",
                 "showing_request",
                 "showing_update",
+                "referral",
                 "delivery_failure",
                 "work_reassigned",
                 name="notificationkind",
@@ -1103,6 +1143,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_codes")),
     )
     op.create_index(op.f("ix_recovery_codes_user_id"), "recovery_codes", ["user_id"], unique=False)
+    op.create_table(
+        "referrals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_name", sa.Text(), nullable=False),
+        sa.Column("client_phone", sa.Text(), nullable=True),
+        sa.Column("client_email", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_referrals_brokerage_id")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_referrals_recipient_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_referrals_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
+    )
+    op.create_index(op.f("ix_referrals_recipient_id"), "referrals", ["recipient_id"], unique=False)
+    op.create_index(op.f("ix_referrals_sender_id"), "referrals", ["sender_id"], unique=False)
     op.create_table(
         "showing_pauses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1337,6 +1396,62 @@ def upgrade() -> None:
     op.create_index(op.f("ix_amendments_file_id"), "amendments", ["file_id"], unique=False)
     op.create_index(op.f("ix_amendments_signed_file_id"), "amendments", ["signed_file_id"], unique=False)
     op.create_index(op.f("ix_amendments_transaction_id"), "amendments", ["transaction_id"], unique=False)
+    op.create_table(
+        "commissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("is_linked_manually", sa.Boolean(), nullable=False),
+        sa.Column("transaction_external_id", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "closed", name="commissionstatus", native_enum=False, length=60),
+            nullable=False,
+        ),
+        sa.Column("gross_cents", sa.BigInteger(), nullable=False),
+        sa.Column("agent_net_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expected_on", sa.Date(), nullable=True),
+        sa.Column("closed_on", sa.Date(), nullable=True),
+        sa.Column(
+            "effective_on",
+            sa.Date(),
+            sa.Computed("coalesce(closed_on, expected_on)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_commissions_agent_id")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_commissions_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_commissions_transaction_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commissions")),
+        sa.UniqueConstraint(
+            "brokerage_id", "external_id", name=op.f("uq_commissions_brokerage_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_commissions_agent_id_status_effective_on"),
+        "commissions",
+        ["agent_id", "status", "effective_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_commissions_brokerage_id_status_effective_on"),
+        "commissions",
+        ["brokerage_id", "status", "effective_on"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_commissions_transaction_id"), "commissions", ["transaction_id"], unique=False)
     op.create_table(
         "contract_terms",
         sa.Column("id", sa.Uuid(), nullable=False),

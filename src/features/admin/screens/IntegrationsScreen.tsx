@@ -3,6 +3,7 @@ import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import { useCurrentUser } from '@/api/currentUser';
 import type { IntegrationReport, IntegrationReportKind } from '@/api/generated/api.schemas';
@@ -29,6 +30,7 @@ import { useIntegrationReportsQuery } from '../hooks/adminQueries';
 /** A service without a `path` is set up by the server's operator. */
 const SERVICES: Record<IntegrationReportKind, { icon: IconComponent; path?: string }> = {
   mls: { icon: Database, path: '/admin/mls' },
+  accounting: { icon: Wallet },
   sso: { icon: KeyRound, path: '/admin/sso' },
   email: { icon: Mail },
   sms: { icon: MessageSquare },

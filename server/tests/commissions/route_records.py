@@ -1,0 +1,3 @@
+from tests.commissions.factories import CommissionFactory
+
+OWNED_RECORDS = {"commission_id": lambda owner: CommissionFactory(agent=owner).id}
