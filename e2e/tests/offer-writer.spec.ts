@@ -40,12 +40,10 @@ test('an MLS number becomes a PDF in at most 15 taps and 3 typed values', async 
   await getButton(page, 'View PDF').click();
 
   await expect(page.getByRole('img', { name: /^Page 1\b/ })).toBeVisible();
-  test
-    .info()
-    .annotations.push({
-      type: 'interactions',
-      description: `${counts.tapCount} taps, ${counts.typedFields.size} typed values`,
-    });
+  test.info().annotations.push({
+    type: 'interactions',
+    description: `${counts.tapCount} taps, ${counts.typedFields.size} typed values`,
+  });
   expect(counts.tapCount).toBeLessThanOrEqual(15);
   expect(counts.typedFields.size).toBeLessThanOrEqual(3);
 });

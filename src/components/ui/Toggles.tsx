@@ -39,7 +39,9 @@ export function Switch({ label, value, onChange, disabled }: ToggleProps) {
   const colors = useColors();
   return (
     <NativeSwitch
+      accessible
       aria-label={label}
+      accessibilityState={{ checked: value }}
       value={value}
       disabled={disabled}
       onValueChange={(nextValue) => void onChange(nextValue)}

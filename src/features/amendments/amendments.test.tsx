@@ -7,7 +7,6 @@ import { mockError, mockResponse } from '@test/api';
 import { buildAmendment, buildContractOverview } from '@test/factories/contracts';
 import { renderScreen } from '@test/render';
 
-
 import { AmendmentFormScreen, AmendmentScreen, TerminationScreen } from '.';
 
 const PATH = '/transactions/transaction-1';
