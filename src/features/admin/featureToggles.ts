@@ -1,4 +1,5 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Link from 'lucide-react-native/icons/link';
 
 import type { Features } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
@@ -18,4 +19,5 @@ export const FEATURE_TOGGLES: FeatureToggle[] = [
     description: 'Show who to call for each member',
     icon: HeartPulse,
   },
+  { feature: 'resources', title: 'Resources', description: 'Links to approved sites and apps', icon: Link },
 ];
