@@ -1,4 +1,3 @@
-import '@date-fns/tz';
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';

@@ -25,8 +25,11 @@ export const useLoginStore = create<LoginState>(() => ({
 
 export async function restoreLogin(): Promise<void> {
   if (useLoginStore.getState().isRestored) return;
-  const login = parseStoredJson(loginSchema, await getDevice().secureStore.getItem(STORAGE_KEY));
-  useLoginStore.setState({ isRestored: true, login });
+  // An unreadable keystore entry leads to sign-in. A rejection would keep the splash screen up.
+  const text = await getDevice()
+    .secureStore.getItem(STORAGE_KEY)
+    .catch(() => null);
+  useLoginStore.setState({ isRestored: true, login: parseStoredJson(loginSchema, text) });
 }
 
 /** Stores first: using a refresh token that a restart would lose makes the stored one look stolen. */

@@ -17,18 +17,26 @@ export function useSocketConnection(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
+    const getAccessToken = () => useLoginStore.getState().login?.accessToken;
+    let sentAccessToken: string | undefined;
     const socket = io(buildApiUrl(''), {
       transports: ['websocket'],
       reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-      auth: (sendCredentials) =>
-        sendCredentials({ accessToken: useLoginStore.getState().login?.accessToken }),
+      auth(sendCredentials) {
+        sentAccessToken = getAccessToken();
+        sendCredentials({ accessToken: sentAccessToken });
+      },
     });
 
     // Socket.IO does not retry a refusal. A request renews the token, or finds that access has ended.
     function checkLogin() {
       if (!socket.active) void queryClient.invalidateQueries({ queryKey: currentUserQueryOptions.queryKey });
     }
-    socket.on('connect_error', checkLogin);
+    socket.on('connect_error', () => {
+      const wasRenewedDuringHandshake = getAccessToken() !== sentAccessToken;
+      if (!socket.active && wasRenewedDuringHandshake) socket.connect();
+      else checkLogin();
+    });
     socket.on('disconnect', checkLogin);
     socket.on('login:ended', () => socket.disconnect());
     socket.io.on('reconnect', () => void queryClient.invalidateQueries());

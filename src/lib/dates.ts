@@ -2,8 +2,11 @@
  * A calendar date is a `yyyy-MM-dd` string and has no time zone. An instant is an ISO string and is
  * always shown in an explicit zone: the property's or the office's, never the phone's.
  */
-import { TZDate } from '@date-fns/tz';
 import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+
+import { getWallClock } from './timezones';
+
+export { buildInstant, getTimezoneAbbreviation } from './timezones';
 
 const DATE_PATTERNS = {
   short: 'MMM d',
@@ -25,23 +28,16 @@ export function formatDate(calendarDate: string, style: DateStyle = 'short'): st
 }
 
 export function getCalendarDate(instant: string, timezone: string): string {
-  return format(new TZDate(instant, timezone), CALENDAR_DATE_PATTERN);
+  return getWallClock(instant, timezone).calendarDate;
 }
 
 /** Returns the `HH:mm` wall-clock time of `instant` in `timezone`. */
 export function getClockTime(instant: string, timezone: string): string {
-  return format(new TZDate(instant, timezone), 'HH:mm');
+  return getWallClock(instant, timezone).clockTime;
 }
 
 export function getToday(timezone: string): string {
   return getCalendarDate(new Date().toISOString(), timezone);
-}
-
-export function buildInstant(calendarDate: string, clockTime: string, timezone: string): string {
-  const date = parseISO(calendarDate);
-  const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
-  const zonedDate = new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), hours, minutes, timezone);
-  return new Date(zonedDate.getTime()).toISOString();
 }
 
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
@@ -53,9 +49,14 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** Returns `5:00 PM` for `17:00` or `17:00:00`. */
+export function formatClockTime(clockTime: string): string {
+  return format(parseISO(`2000-01-01T${clockTime}`), 'h:mm a');
+}
+
 /** Returns `6:00 PM`. */
 export function formatTime(instant: string, timezone: string): string {
-  return format(new TZDate(instant, timezone), 'h:mm a');
+  return formatClockTime(getClockTime(instant, timezone));
 }
 
 /** Returns `today`, `tomorrow`, `yesterday` or `Fri, Feb 26`, with the year when it is not this one. */

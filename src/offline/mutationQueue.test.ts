@@ -4,7 +4,7 @@ import { createFakeRecordServer, type FakeRecordServer } from '@test/fakeRecordS
 import { buildMutationInput } from '@test/mutations';
 
 import { createMutationQueue, type MutationQueue } from './mutationQueue';
-import { isUnsent } from './queuedMutation';
+import { isUnsent, listUnsentMutations } from './queuedMutation';
 
 let server: FakeRecordServer;
 let isOnline: boolean;
@@ -150,4 +150,16 @@ it('keeps a copy of a queue in an unknown format', async () => {
   await startQueue().submit(buildMutationInput('create', 'a', 'First'));
 
   expect(await AsyncStorage.getItem('mutation-queue:user-1:unreadable')).toBe('{"version":2}');
+});
+
+it('sends the fields that a corrected create lacks as an edit after it', async () => {
+  const queue = await startQueueWithRejectedCreate();
+  isOnline = false;
+
+  await queue.submit(buildMutationInput('update', 'a', '', { values: { title: 'Corrected', done: true } }));
+
+  expect(listUnsentMutations(queue.store.getState().mutations, 'a')).toMatchObject([
+    { operation: 'create', values: expect.not.objectContaining({ done: true }) },
+    { operation: 'update', values: { done: true } },
+  ]);
 });

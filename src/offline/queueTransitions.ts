@@ -2,6 +2,8 @@
  * Every change to the queue, as a pure function. A mutation that may have reached the server keeps its
  * idempotency key and body, so that sending it again returns the first response.
  */
+import { omit, pick } from 'es-toolkit';
+
 import {
   hasUnsentCreate,
   isFailed,
@@ -100,23 +102,39 @@ function discardRecordMutations(mutations: Mutations, recordId: string): Mutatio
   return mutations.filter((mutation) => !isUnsent(mutation) || !isDiscarded(mutation));
 }
 
-/** An edit to a rejected record corrects it: the record's unsent values go out as one new request. */
+/**
+ * An edit to a rejected record corrects it: the record's unsent values go out as one new request.
+ * A create accepts only its own fields, so the others follow it as an update.
+ */
 function mergeCorrection(
   mutations: Mutations,
   rejected: QueuedMutation,
   correction: QueuedMutation,
 ): Mutations {
   const unsentMutations = listUnsentMutations(mutations, rejected.recordId);
-  const mergedMutation: QueuedMutation = {
-    ...rejected,
-    idempotencyKey: correction.idempotencyKey,
-    title: correction.title,
-    summary: rejected.operation === 'create' ? rejected.summary : correction.summary,
-    values: [...unsentMutations, correction].reduce((merged, { values }) => ({ ...merged, ...values }), {}),
-    state: { status: 'pending' },
-  };
+  const values = [...unsentMutations, correction].reduce<QueuedMutation['values']>(
+    (mergedValues, mutation) => ({ ...mergedValues, ...mutation.values }),
+    {},
+  );
+  const isCreate = rejected.operation === 'create';
+  const fieldNames = Object.keys(isCreate ? rejected.values : values);
+  const replacements: QueuedMutation[] = [
+    {
+      ...rejected,
+      idempotencyKey: correction.idempotencyKey,
+      title: correction.title,
+      summary: isCreate ? rejected.summary : correction.summary,
+      values: pick(values, fieldNames),
+      state: { status: 'pending' },
+    },
+  ];
+  const remainingValues = omit(values, fieldNames);
+  if (Object.keys(remainingValues).length > 0) {
+    const idempotencyKey = `${correction.idempotencyKey}:update`;
+    replacements.push({ ...correction, idempotencyKey, values: remainingValues });
+  }
   return mutations.flatMap((mutation) => {
-    if (mutation === rejected) return [mergedMutation];
+    if (mutation === rejected) return replacements;
     return unsentMutations.includes(mutation) ? [] : [mutation];
   });
 }

@@ -60,6 +60,13 @@ class Deadline(TenantRecord):
             "id",
             postgresql_where=text("done_at IS NULL AND cancelled_at IS NULL"),
         ),
+        Index(
+            "ix_deadlines_open_remind_on",
+            "brokerage_id",
+            "remind_on",
+            "id",
+            postgresql_where=text("done_at IS NULL AND cancelled_at IS NULL"),
+        ),
         Index(None, "remind_on", postgresql_where=text("reminder_pending")),
     )
 

@@ -10,7 +10,7 @@ from dormer.core.clock import get_now
 from dormer.core.database import db
 from dormer.core.formatting import format_instant
 from dormer.deadlines.access import select_agenda_deadlines
-from dormer.deadlines.models import Deadline
+from dormer.deadlines.models import MAX_REMIND_DAYS_BEFORE, Deadline
 from dormer.deadlines.scheduling import REMINDER_TIME, get_reminder_instant
 from dormer.deadlines.schemas import DeadlineReminder, DeadlineReminders
 from dormer.notifications.kinds import NotificationKind
@@ -21,13 +21,20 @@ from dormer.users.models import User
 SEND_BATCH_SIZE = 500
 # iOS keeps at most 64 scheduled notifications for an app.
 MAX_REMINDER_COUNT = 50
+# The longest reminder, plus a day for the difference between UTC and the property's date.
+MAX_REMINDER_AGE = timedelta(days=MAX_REMIND_DAYS_BEFORE + 1)
 
 
 def list_reminders(user: User) -> DeadlineReminders:
     """Return the nearest reminders for the transactions that `user` owns."""
     now = get_now()
     office_timezone = user.office.timezone
-    statement = select_agenda_deadlines(user).where(Transaction.owner_id == user.id, Deadline.due_at > now)
+    statement = select_agenda_deadlines(user).where(
+        Transaction.owner_id == user.id,
+        Deadline.due_at > now,
+        # Implied by `due_at`. It lets the index skip the deadlines that are long past due.
+        Deadline.remind_on >= now.date() - MAX_REMINDER_AGE,
+    )
     reminders = DeadlineReminders(upcoming=[], current=[])
     for deadline in db.session.scalars(
         statement.order_by(Deadline.remind_on, Deadline.id).limit(MAX_REMINDER_COUNT)

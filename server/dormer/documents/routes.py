@@ -1,15 +1,13 @@
 from uuid import UUID
 
-from flask import Response, send_file
+from flask import Response
 
 from dormer.core.api import ApiBlueprint
 from dormer.core.pagination import Page
 from dormer.documents import service
 from dormer.documents.access import get_visible_document
-from dormer.documents.export import ZIP_MIME_TYPE, build_transaction_archive
 from dormer.documents.models import TransactionDocument
 from dormer.documents.schemas import DocumentNameInput, DocumentQuery, TransactionDocumentSchema
-from dormer.files.file_names import build_file_name
 from dormer.files.responses import send_file_content, send_page_image, send_thumbnail
 from dormer.files.schemas import FileUpload, FileUploadSchema
 from dormer.transactions.access import get_visible_transaction
@@ -37,19 +35,6 @@ def upload_transaction_document(
     user = get_current_user()
     transaction = get_visible_transaction(user, transaction_id)
     return service.upload_document(transaction, user, upload["file"], query.name)
-
-
-@blueprint.get("/transactions/<uuid:transaction_id>/export")
-@blueprint.returns_file(ZIP_MIME_TYPE)
-def export_transaction(transaction_id: UUID) -> Response:
-    """Download the transaction's documents and a summary as one ZIP archive."""
-    user = get_current_user()
-    transaction = get_visible_transaction(user, transaction_id)
-    archive_file = build_transaction_archive(user, transaction)
-    download_name = build_file_name(transaction.address, ZIP_MIME_TYPE)
-    response = send_file(archive_file, ZIP_MIME_TYPE, as_attachment=True, download_name=download_name)
-    response.headers["Cache-Control"] = "no-store"
-    return response
 
 
 @blueprint.get("/documents/<uuid:document_id>")

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
@@ -8,7 +8,8 @@ from dormer.core.clock import get_now
 from tests.deadlines.factories import DeadlineFactory
 from tests.documents.factories import TransactionDocumentFactory
 from tests.files.contents import make_pdf
-from tests.transactions.factories import PartyFactory
+from tests.time_of_sale.factories import TimeOfSaleItemFactory
+from tests.transactions.factories import PartyFactory, UtilityFactory
 
 
 def export_archive(client, transaction):
@@ -58,3 +59,19 @@ def test_summary_dates_deadlines_at_the_property(client, transaction):
     lines = read_summary_lines(client, transaction)
 
     assert "Appraisal Tuesday, January 19, 2027 at 11:59 PM CST · Open" in lines
+
+
+def test_summary_lists_utilities(client, transaction):
+    UtilityFactory(transaction=transaction, account_note="#4471", transfer_on=date(2027, 2, 26))
+
+    lines = read_summary_lines(client, transaction)
+
+    assert "Electric Northern Power · #4471 · Transfers Friday, February 26, 2027" in lines
+
+
+def test_summary_lists_time_of_sale_items(client, transaction):
+    TimeOfSaleItemFactory(transaction=transaction, status="waived", note="Buyer assumes it")
+
+    lines = read_summary_lines(client, transaction)
+
+    assert "Smoke certificate Waived · Required · Buyer assumes it" in lines

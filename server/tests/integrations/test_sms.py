@@ -5,12 +5,12 @@ from uuid import UUID
 
 import pytest
 from werkzeug import Request, Response
-from werkzeug.serving import make_server
 
 from dormer.core.outbound_http import OutboundHttpClient
 from dormer.integrations import sms
 from dormer.integrations.sms import HttpSmsSender, OutgoingSms, SmsDeliveryError, SmsOutcomeUnknownError
 from dormer.production import create_sms_sender
+from tests.loopback import serve_on_loopback
 
 MESSAGE = OutgoingSms(message_id=UUID(int=1), phone_e164="+16125550142", text="Nguyễn’s inspection is due")
 HTTP_CLIENT = OutboundHttpClient(["127.0.0.1"])
@@ -27,12 +27,10 @@ def gateway():
         state.may_respond.wait()
         return Response(status=state.status)
 
-    server = make_server("127.0.0.1", 0, handle_request)
-    threading.Thread(target=server.serve_forever, args=(0.01,)).start()
-    state.sender = HttpSmsSender(HTTP_CLIENT, f"http://127.0.0.1:{server.port}/messages", "gateway-token")
-    yield state
-    state.may_respond.set()
-    server.shutdown()
+    with serve_on_loopback(handle_request) as url:
+        state.sender = HttpSmsSender(HTTP_CLIENT, f"{url}/messages", "gateway-token")
+        yield state
+        state.may_respond.set()
 
 
 def test_sender_posts_the_documented_request(gateway):

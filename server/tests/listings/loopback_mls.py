@@ -6,11 +6,11 @@ from contextlib import contextmanager
 from dataclasses import replace
 
 from flask import Flask, request
-from werkzeug.serving import make_server
 
 from dormer.core.encryption import encrypt_secret
 from dormer.integrations.mls.reso_client import create_reso_client_factory
 from tests.listings.fakes import connect_mls
+from tests.loopback import serve_on_loopback
 
 
 class LoopbackMls:
@@ -48,15 +48,12 @@ def serve_loopback_mls():
     mls = LoopbackMls()
     server_app = Flask(__name__)
     server_app.add_url_rule("/<path:path>", view_func=mls.respond, methods=["GET", "POST"])
-    server = make_server("127.0.0.1", 0, server_app, threaded=True)
-    mls.url = f"http://127.0.0.1:{server.server_port}"
-    threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
-    try:
-        yield mls
-    finally:
-        mls.stop_event.set()
-        server.shutdown()
-        server.server_close()
+    with serve_on_loopback(server_app) as url:
+        mls.url = url
+        try:
+            yield mls
+        finally:
+            mls.stop_event.set()
 
 
 def use_production_adapter(app):

@@ -2,7 +2,13 @@ import { Image, type ImageProps } from 'expo-image';
 import { useMemo } from 'react';
 
 import { buildApiUrl, buildAuthorizationHeaders } from '@/api/client';
+import { getAuthenticatedHealth } from '@/api/generated/api';
 import { useLoginStore } from '@/api/login';
+
+/** An image request cannot renew an expired token. An ordinary request does, which changes the source. */
+function renewExpiredToken(): void {
+  void Promise.allSettled([getAuthenticatedHealth()]);
+}
 
 /** An image behind the API's login. It is cached by `path`, so a changed image needs a changed path. */
 export function ApiImage({ path, ...imageProps }: Omit<ImageProps, 'source'> & { path: string }) {
@@ -15,5 +21,13 @@ export function ApiImage({ path, ...imageProps }: Omit<ImageProps, 'source'> & {
     }),
     [path, login],
   );
-  return <Image source={source} recyclingKey={path} accessibilityLabel="" {...imageProps} />;
+  return (
+    <Image
+      source={source}
+      recyclingKey={path}
+      accessibilityLabel=""
+      onError={renewExpiredToken}
+      {...imageProps}
+    />
+  );
 }

@@ -1,5 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type AndroidNativeProps } from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
+import { useState } from 'react';
 import { Button, Platform, View } from 'react-native';
 
 import { useColors, useThemeName } from '@/theme';
@@ -9,6 +10,12 @@ import type { DateTimePickerProps } from '../types';
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // A day without a daylight-saving change, so that every clock time exists.
 const REFERENCE_DATE = new Date(2001, 0, 15);
+
+/** Keeps its first props: a new callback would reset the open dialog to `value` and discard the selection. */
+function AndroidDialog(props: AndroidNativeProps) {
+  const [initialProps] = useState(props);
+  return <DateTimePicker {...initialProps} />;
+}
 
 /** Android opens its dialog. iOS has none, so its picker opens under the field. */
 export function NativeDateTimePicker({ mode, value, onChange, onClose }: DateTimePickerProps) {
@@ -24,7 +31,7 @@ export function NativeDateTimePicker({ mode, value, onChange, onClose }: DateTim
 
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
+      <AndroidDialog
         mode={mode}
         value={selectedDate}
         onValueChange={(_, date) => confirmDate(date)}

@@ -9,7 +9,7 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
-import { Alert } from 'react-native';
+import { Alert, Platform } from 'react-native';
 
 import { expoDeviceServices as device } from '.';
 
@@ -202,4 +202,24 @@ it('reports the date that the picker shows, even late in the evening', () => {
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2027, 1, 26, 23, 30));
 
   expect(onChange).toHaveBeenCalledWith('2027-02-26');
+});
+
+it('does not reopen the Android dialog when the form renders again', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const buildPicker = () => (
+    <device.DateTimePicker
+      label="Closing"
+      mode="date"
+      value="2027-02-25"
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />
+  );
+  render(buildPicker());
+  const initialProps = screen.UNSAFE_getByType(DateTimePicker).props;
+
+  screen.rerender(buildPicker());
+  platform.restore();
+
+  expect(screen.UNSAFE_getByType(DateTimePicker).props).toEqual(initialProps);
 });

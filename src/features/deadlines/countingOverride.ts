@@ -1,8 +1,8 @@
 /** The form values and wording of a change to a state's counting rule. `null` keeps the underlying rule. */
-import { format, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 import type { CountingOverride } from '@/api/generated/api.schemas';
+import { formatClockTime } from '@/lib/dates';
 import { capitalize, joinWithAnd } from '@/lib/text';
 
 export const countingOverrideSchema = z.object({
@@ -21,9 +21,4 @@ export function describeOverride({ dayUnit, rollsForward, endTime }: CountingOve
     endTime !== null && `days end at ${formatClockTime(endTime)}`,
   ].filter((phrase) => phrase !== false);
   return phrases.length > 0 ? `${capitalize(joinWithAnd(phrases))}.` : null;
-}
-
-/** Returns `5:00 PM` for `17:00` or `17:00:00`. */
-export function formatClockTime(clockTime: string): string {
-  return format(parseISO(`2000-01-01T${clockTime}`), 'h:mm a');
 }

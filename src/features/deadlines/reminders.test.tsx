@@ -84,11 +84,14 @@ it('schedules reminders in the background from the stored login', async () => {
   expect(getNotifications().replaceScheduled).toHaveBeenCalledWith([EXPECTED_NOTIFICATION]);
 });
 
-it('does not schedule a deadline that was completed offline', async () => {
+it.each([
+  ['completed', { done: true }],
+  ['moved', { dueAt: '2099-01-15T23:00:00Z' }],
+])('does not schedule the old reminder of a deadline that was %s offline', async (_change, values) => {
   await saveLogin(LOGIN);
-  const completion = buildMutationInput('update', 'deadline-1', '', { values: { done: true } });
+  const edit = buildMutationInput('update', 'deadline-1', '', { values });
   await saveMutations('user-1', [
-    { ...completion, idempotencyKey: 'key', createdAt: 0, state: { status: 'pending' } },
+    { ...edit, idempotencyKey: 'key', createdAt: 0, state: { status: 'pending' } },
   ]);
 
   await refreshRemindersInBackground();

@@ -23,19 +23,21 @@ export const notificationPermissionQueryOptions = queryOptions({
   meta: { persist: false },
 });
 
-/** Drops the reminders of deadlines that an unsent change completes or deletes. */
-export function omitFinishedReminders(
+/** Drops the reminders of deadlines that an unsent change completes, deletes or moves to another time. */
+export function omitOutdatedReminders(
   reminders: DeadlineReminder[],
   mutations: Mutations,
 ): DeadlineReminder[] {
   const finishedIds = new Set<string>();
+  const movedIds = new Set<string>();
   for (const { recordId, operation, values } of mutations.filter(
     (item) => isUnsent(item) && !isFailed(item),
   )) {
     if (operation === 'delete' || values.done === true) finishedIds.add(recordId);
     else if (values.done === false) finishedIds.delete(recordId);
+    if ('dueAt' in values) movedIds.add(recordId);
   }
-  return reminders.filter(({ deadlineId }) => !finishedIds.has(deadlineId));
+  return reminders.filter(({ deadlineId }) => !finishedIds.has(deadlineId) && !movedIds.has(deadlineId));
 }
 
 export async function scheduleReminders(reminders: DeadlineReminder[]): Promise<void> {
@@ -60,5 +62,5 @@ export async function refreshRemindersInBackground(): Promise<void> {
   if (userId === undefined) return;
   const [{ upcoming }, mutations] = await Promise.all([listDeadlineReminders(), loadMutations(userId)]);
   const isStillSignedIn = useLoginStore.getState().login?.userId === userId;
-  if (isStillSignedIn) await scheduleReminders(omitFinishedReminders(upcoming, mutations));
+  if (isStillSignedIn) await scheduleReminders(omitOutdatedReminders(upcoming, mutations));
 }

@@ -7,8 +7,7 @@ import type { CountingOverride } from '@/api/generated/api.schemas';
 import { ChoiceField, Field, PickerButton, useField } from '@/components/form';
 import { Button, Row } from '@/components/ui';
 import { getDevice } from '@/device';
-
-import { formatClockTime } from '../countingOverride';
+import { formatClockTime } from '@/lib/dates';
 
 type OverrideControl = Control<CountingOverride, unknown, FieldValues>;
 

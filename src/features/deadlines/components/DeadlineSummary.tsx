@@ -1,9 +1,7 @@
-import { tzName } from '@date-fns/tz';
-
 import type { Deadline } from '@/api/generated/api.schemas';
 import { Column, Divider, Row, SummaryCard, Tag, type TagProps, Text } from '@/components/ui';
 import { SyncStatusTag } from '@/features/sync';
-import { formatDate } from '@/lib/dates';
+import { formatDate, getTimezoneAbbreviation } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { listUnsentMutations } from '@/offline/queuedMutation';
 import { useQueueSelector } from '@/offline/useMutationQueue';
@@ -39,7 +37,7 @@ export function DeadlineSummary({ deadline }: { deadline: Deadline }) {
         label="Due"
         sentence={
           status && deadline.dueAt
-            ? `${formatDate(status.dueOn, 'weekdayLong')} at ${status.timeText} ${tzName(deadline.timezone, new Date(deadline.dueAt), 'short')}`
+            ? `${formatDate(status.dueOn, 'weekdayLong')} at ${status.timeText} ${getTimezoneAbbreviation(deadline.dueAt, deadline.timezone)}`
             : `No date until you receive the ${deadline.documentName ?? 'document'}.`
         }
       >

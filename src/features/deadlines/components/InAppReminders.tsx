@@ -10,7 +10,7 @@ import { useQueueSelector } from '@/offline/useMutationQueue';
 
 import {
   notificationPermissionQueryOptions,
-  omitFinishedReminders,
+  omitOutdatedReminders,
   remindersQueryOptions,
 } from '../reminders';
 
@@ -20,7 +20,7 @@ export function InAppReminders() {
   const permissionQuery = useQuery(notificationPermissionQueryOptions);
   const { current = [], upcoming = [] } = useQuery(remindersQueryOptions).data ?? {};
   const mutations = useQueueSelector((allMutations) => allMutations);
-  const reminders = omitFinishedReminders([...current, ...upcoming], mutations);
+  const reminders = omitOutdatedReminders([...current, ...upcoming], mutations);
   const dueReminders = reminders.filter(({ remindAt }) => Date.parse(remindAt) <= Date.parse(now));
 
   async function requestPermission() {

@@ -10,7 +10,7 @@ import { useQueueSelector } from '@/offline/useMutationQueue';
 
 import {
   notificationPermissionQueryOptions,
-  omitFinishedReminders,
+  omitOutdatedReminders,
   remindersQueryOptions,
   scheduleReminders,
 } from '../reminders';
@@ -28,7 +28,7 @@ export function useDeadlineSync(): void {
 
   useEffect(() => {
     if (!upcomingReminders || !permission) return;
-    runScheduling(() => scheduleReminders(omitFinishedReminders(upcomingReminders, mutations))).catch(() =>
+    runScheduling(() => scheduleReminders(omitOutdatedReminders(upcomingReminders, mutations))).catch(() =>
       showFailure('Reminders couldn’t be set on this phone. They’ll still reach your inbox.'),
     );
   }, [upcomingReminders, mutations, permission]);

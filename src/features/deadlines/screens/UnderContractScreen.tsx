@@ -59,8 +59,7 @@ function ContractForm({ transaction, defaults }: ContractSetup) {
 
   function returnToForm() {
     setDraft(null);
-    // Clears the submitted state, so that leaving asks before the input is lost.
-    form.reset(undefined, { keepValues: true, keepDirty: true, keepDefaultValues: true });
+    form.resumeEditing();
   }
 
   return (

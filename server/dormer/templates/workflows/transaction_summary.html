@@ -36,6 +36,24 @@
 </table>
 {% endif %}
 
+{% if utilities %}
+<h2>Utilities</h2>
+<table class="facts">
+  {% for utility in utilities %}
+  {{ fact_row(label(utility.type), [utility.provider, utility.account_note, utility.transfer_on and "Transfers " ~ utility.transfer_on | date] | select | join(" · ")) }}
+  {% endfor %}
+</table>
+{% endif %}
+
+{% if time_of_sale_items %}
+<h2>Time of sale</h2>
+<table class="facts">
+  {% for item in time_of_sale_items %}
+  {{ fact_row(item.label, [label(item.status), "Required" if item.required else "Optional", item.expires_on and "Expires " ~ item.expires_on | date, item.document_name, item.note] | select | join(" · ")) }}
+  {% endfor %}
+</table>
+{% endif %}
+
 {% if documents_by_path %}
 <h2>Documents</h2>
 <table>

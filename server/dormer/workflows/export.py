@@ -17,7 +17,10 @@ from dormer.files.file_names import build_file_name
 from dormer.files.pdf_rendering import convert_html_to_pdf, render_html
 from dormer.files.service import read_file
 from dormer.files.thread_pool import run_in_thread
-from dormer.transactions.models import Party, Transaction, TransactionActivity
+from dormer.time_of_sale.checklist import list_checklist_items
+from dormer.transactions.models import Transaction, TransactionActivity
+from dormer.transactions.parties import list_parties
+from dormer.transactions.utilities import list_utilities
 from dormer.users.models import User
 
 ZIP_MIME_TYPE = "application/zip"
@@ -53,7 +56,6 @@ def _get_archive_path(document: TransactionDocument, number: int) -> str:
 def _render_summary(
     user: User, transaction: Transaction, documents_by_path: Mapping[str, TransactionDocument]
 ) -> bytes:
-    parties = select(Party).filter_by(transaction_id=transaction.id).order_by(Party.created_at)
     deadlines = (
         select(Deadline).filter_by(transaction_id=transaction.id, cancelled_at=None).order_by(Deadline.due_at)
     )
@@ -63,13 +65,15 @@ def _render_summary(
         .order_by(TransactionActivity.sequence_number)
     )
     html = render_html(
-        "documents/transaction_summary.html",
+        "workflows/transaction_summary.html",
         transaction=transaction,
         owner=db.session.get_one(User, transaction.owner_id),
         exported_by=user,
         exported_at=get_now(),
-        parties=db.session.scalars(parties).all(),
+        parties=list_parties(transaction),
         deadlines=db.session.scalars(deadlines).all(),
+        utilities=list_utilities(transaction),
+        time_of_sale_items=list_checklist_items(transaction),
         documents_by_path=documents_by_path,
         activities=db.session.scalars(activities).all(),
         format_phone_number=format_phone_number,
