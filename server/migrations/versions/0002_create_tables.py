@@ -1550,6 +1550,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("done_at IS NULL AND cancelled_at IS NULL"),
     )
     op.create_index(
+        "ix_deadlines_open_remind_on",
+        "deadlines",
+        ["brokerage_id", "remind_on", "id"],
+        unique=False,
+        postgresql_where=sa.text("done_at IS NULL AND cancelled_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_deadlines_remind_on"),
         "deadlines",
         ["remind_on"],

@@ -129,5 +129,7 @@ it('removes a discarded change', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
-  await waitFor(() => expect(screen.queryByText('This was deleted on another device.')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('This was deleted on another device.')).not.toBeOnTheScreen(),
+  );
 });

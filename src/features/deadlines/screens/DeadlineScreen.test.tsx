@@ -22,7 +22,7 @@ it('sends only the edited fields', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Increase Reminder' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
   expect(requests[0]?.body).toEqual({ remindDaysBefore: 2, updatedAt: '2027-01-11T16:00:00+00:00' });
 });
 
@@ -40,7 +40,7 @@ it('records the day on which the document was received', async () => {
   fireEvent.changeText(screen.getByLabelText('Received on picker'), '2027-01-08');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
   expect(requests[0]?.body).toMatchObject({ documentReceivedOn: '2027-01-08' });
 });
 
