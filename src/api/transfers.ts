@@ -12,16 +12,14 @@ export interface Upload {
   method?: 'POST' | 'PUT';
   files: LocalFile[];
   partName?: string;
-  fields?: Record<string, string>;
   /** Keep it the same across retries, so that a lost response does not store the file twice. */
   idempotencyKey?: string;
   onProgress?: (fraction: number) => void;
 }
 
 export async function uploadFiles<Data>(upload: Upload): Promise<Data> {
-  const { path, method = 'POST', files, partName = 'file', fields = {}, idempotencyKey, onProgress } = upload;
+  const { path, method = 'POST', files, partName = 'file', idempotencyKey, onProgress } = upload;
   const formData = new FormData();
-  for (const [name, value] of Object.entries(fields)) formData.append(name, value);
   for (const file of files) await getDevice().files.appendToFormData(formData, partName, file);
   return sendRequest<Data>({
     url: path,

@@ -1,5 +1,5 @@
-from datetime import datetime, timedelta
-from uuid import uuid4
+from datetime import date, datetime, timedelta
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -30,12 +30,15 @@ def list_buyer_agreements(user: User, query: BuyerAgreementQuery) -> Page[BuyerA
 
 
 def list_current_buyer_agreements(owner: User) -> list[BuyerAgreement]:
-    """Return the agreements whose term includes today: the signed ones first, then the newest."""
-    today = get_today(owner.office.timezone)
+    return list_buyer_agreements_on(owner.id, get_today(owner.office.timezone))
+
+
+def list_buyer_agreements_on(owner_id: UUID, day: date) -> list[BuyerAgreement]:
+    """Return the agreements whose term includes `day`: the signed ones first, then the newest."""
     statement = (
         select(BuyerAgreement)
-        .filter_by(owner_id=owner.id, cancelled_at=None, archived_at=None)
-        .where(BuyerAgreement.starts_on <= today, BuyerAgreement.expires_on >= today)
+        .filter_by(owner_id=owner_id, cancelled_at=None, archived_at=None)
+        .where(BuyerAgreement.starts_on <= day, BuyerAgreement.expires_on >= day)
         .order_by(BuyerAgreement.signed_at.is_(None), BuyerAgreement.created_at.desc())
     )
     return list(db.session.scalars(statement))

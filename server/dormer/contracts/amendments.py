@@ -10,16 +10,15 @@ from dormer.contracts.access import get_transaction_amendment
 from dormer.contracts.amendment_pdf import generate_amendment_pdf
 from dormer.contracts.amendment_terms import apply_amended_terms, build_amended_terms
 from dormer.contracts.amendment_timeline import apply_amended_dates, preview_dependent_deadlines
+from dormer.contracts.amendment_warnings import list_amended_term_warnings, list_blank_name_warnings
 from dormer.contracts.contract_schemas import AmendmentInput, AmendmentPreview, AmendmentSigningInput
 from dormer.contracts.current_terms import ContractState, get_open_contract_state
 from dormer.contracts.events import publish_contract_change
 from dormer.contracts.models import AmendedTerms, Amendment, AmendmentSource, AmendmentStatus
-from dormer.contracts.term_checks import list_concession_warnings, require_date_during_contract
+from dormer.contracts.term_checks import require_date_during_contract
 from dormer.core.background import enqueue_after_commit
 from dormer.core.database import db, insert_record
 from dormer.core.errors import ConflictError
-from dormer.deadlines.business_days import is_weekend_or_holiday
-from dormer.deadlines.calculator import describe_non_business_day
 from dormer.documents.access import get_transaction_document
 from dormer.documents.service import attach_file_to_transaction, retain_documents_of_file
 from dormer.files.models import StoredFile
@@ -41,16 +40,18 @@ def list_amendments(transaction: Transaction) -> Sequence[Amendment]:
 def preview_amendment(transaction: Transaction, amendment_input: AmendmentInput) -> AmendmentPreview:
     state = get_open_contract_state(transaction)
     amended = _build_terms(state, amendment_input)
+    warnings = list_amended_term_warnings(state, amended)
+    if amendment_input.document_id is None:
+        warnings += list_blank_name_warnings(state)
     return AmendmentPreview(
-        changes=amended.changes,
-        warnings=_list_warnings(state, amended, is_generated=amendment_input.document_id is None),
-        timeline=preview_dependent_deadlines(state, amended),
+        changes=amended.changes, warnings=warnings, timeline=preview_dependent_deadlines(state, amended)
     )
 
 
 def create_amendment(transaction: Transaction, actor: User, amendment_input: AmendmentInput) -> Amendment:
     lock_record(transaction)
-    amended = _build_terms(get_open_contract_state(transaction), amendment_input)
+    state = get_open_contract_state(transaction)
+    amended = _build_terms(state, amendment_input)
     amendment = Amendment(brokerage_id=transaction.brokerage_id, created_by_id=actor.id, terms=amended)
     if amendment_input.replaces_amendment_id:
         replaced = get_transaction_amendment(transaction, amendment_input.replaces_amendment_id)
@@ -73,6 +74,8 @@ def create_amendment(transaction: Transaction, actor: User, amendment_input: Ame
     enqueue_after_commit(generate_amendment_pdf, amendment.id)
     verb = "Revised" if amendment_input.replaces_amendment_id else "Added"
     _record_change(amendment, actor, f"{verb} {amendment.title}, not yet signed")
+    for warning in list_amended_term_warnings(state, amended):
+        record_activity(transaction, actor, f"Warned about {amendment.title}: {warning}")
     return amendment
 
 
@@ -156,24 +159,6 @@ def _build_terms(state: ContractState, amendment_input: AmendmentInput) -> Amend
         and amendment.id != amendment_input.replaces_amendment_id
     ]
     return build_amended_terms(state, amendment_input, other_unsigned_amendments)
-
-
-def _list_warnings(state: ContractState, amended: AmendedTerms, *, is_generated: bool) -> list[str]:
-    transaction = state.transaction
-    warnings = []
-    if amended.price_cents is not None or amended.seller_concession_cents is not None:
-        warnings += list_concession_warnings(transaction, apply_amended_terms(state.terms, amended))
-    if amended.close_date and is_weekend_or_holiday(amended.close_date, transaction.state_code):
-        warnings.append(
-            f"Closing falls on {describe_non_business_day(amended.close_date, transaction.state_code)}."
-        )
-    if is_generated:
-        warnings += [
-            f"No {role} is in Contacts, so the {role}’s name will be blank."
-            for role, parties in (("buyer", state.buyers), ("seller", state.sellers))
-            if not parties
-        ]
-    return warnings
 
 
 def _record_change(amendment: Amendment, actor: User, summary: str) -> None:

@@ -18,7 +18,11 @@ from dormer.contracts.received_offers import (
     record_decision,
 )
 from dormer.contracts.received_terms import ReceivedTerms, convert_to_offer_terms
-from dormer.contracts.term_checks import list_concession_warnings, require_consistent_amounts
+from dormer.contracts.term_checks import (
+    list_concession_warnings,
+    list_possession_warnings,
+    require_consistent_amounts,
+)
 from dormer.core.errors import ConflictError, InvalidFieldsError
 from dormer.core.formatting import format_cents, format_date
 from dormer.documents.access import get_transaction_document
@@ -114,8 +118,7 @@ def _list_warnings(offer: ReceivedOffer, acceptance: ReceivedAcceptanceInput, te
         warnings.append(
             f"{format_cents(acceptance.price_cents)} isn’t what the buyer offered. It needs a signed counter."
         )
-    if acceptance.possession_on and acceptance.possession_on < acceptance.close_date:
-        warnings.append("The buyer would take possession before closing.")
+    warnings += list_possession_warnings(acceptance.possession_on, acceptance.close_date)
     missing_kinds = [kind for kind in list_waived_contingencies(terms) if kind in USUAL_CONTINGENCIES]
     if missing_kinds:
         labels = join_names([CONTINGENCY_LABELS[kind] for kind in missing_kinds])

@@ -1,9 +1,12 @@
 """The offer writer's compliance rules, as far as they apply to terms that Dormer did not write."""
 
+from dataclasses import replace
 from datetime import date
 
+from dormer.buyer_agreements.models import BuyerAgreement
 from dormer.core.clock import get_now, get_today
 from dormer.core.errors import InvalidFieldsError
+from dormer.offers.buyers import get_agreed_compensation
 from dormer.offers.compliance import money_rules
 from dormer.offers.compliance.findings import ComplianceContext, Finding, Rule
 from dormer.offers.terms import OfferTerms
@@ -31,7 +34,7 @@ OMISSION_CODES = {
 
 
 def find_amount_errors(transaction: Transaction, terms: OfferTerms, codes: set[str]) -> list[Finding]:
-    context = ComplianceContext(terms=terms, now=get_now(), timezone=transaction.timezone)
+    context = _build_context(transaction, terms)
     return [finding for rule in AMOUNT_RULES for finding in rule(context) if finding.code in codes]
 
 
@@ -46,8 +49,22 @@ def require_consistent_amounts(transaction: Transaction, terms: OfferTerms) -> N
 
 
 def list_concession_warnings(transaction: Transaction, terms: OfferTerms) -> list[str]:
-    context = ComplianceContext(terms=terms, now=get_now(), timezone=transaction.timezone)
+    context = _build_context(transaction, terms)
     return [finding.message for finding in money_rules.check_concession_cap(context)]
+
+
+def list_compensation_warnings(
+    transaction: Transaction, terms: OfferTerms, agreement: BuyerAgreement | None
+) -> list[str]:
+    context = replace(
+        _build_context(transaction, terms), agreed_compensation=get_agreed_compensation(agreement)
+    )
+    return [finding.message for finding in money_rules.check_compensation(context)]
+
+
+def list_possession_warnings(possession_on: date | None, close_date: date) -> list[str]:
+    is_early = possession_on is not None and possession_on < close_date
+    return ["The buyer would take possession before closing."] if is_early else []
 
 
 def require_date_during_contract(transaction: Transaction, day: date, field: str) -> None:
@@ -55,3 +72,7 @@ def require_date_during_contract(transaction: Transaction, day: date, field: str
         raise InvalidFieldsError({field: "This can’t be in the future."})
     if transaction.accepted_on and day < transaction.accepted_on:
         raise InvalidFieldsError({field: "This can’t be before acceptance."})
+
+
+def _build_context(transaction: Transaction, terms: OfferTerms) -> ComplianceContext:
+    return ComplianceContext(terms=terms, now=get_now(), timezone=transaction.timezone)

@@ -56,11 +56,6 @@ class ApiBlueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # flask-smor
         decorator: ViewDecorator = self.arguments(get_request_schema(declaration), location="query")
         return decorator
 
-    def form(self, declaration: type) -> ViewDecorator:
-        """Declare the text parts of a multipart request."""
-        decorator: ViewDecorator = self.arguments(get_request_schema(declaration), location="form")
-        return decorator
-
     def files(self, schema: type[Schema]) -> ViewDecorator:
         """Declare the file parts of a multipart request."""
         decorator: ViewDecorator = self.arguments(schema, location="files")

@@ -40,7 +40,7 @@ def list_forms(query: PageQuery) -> Page[LibraryForm]:
 
 @blueprint.post("/forms")
 @require_role(Role.ADMIN)
-@blueprint.form(FormUploadInput)
+@blueprint.query(FormUploadInput)
 @blueprint.files(FileUploadSchema)
 @blueprint.returns(FormDetailSchema, 201)
 def upload_form(upload_input: FormUploadInput, upload: FileUpload) -> FormDetail:

@@ -32,7 +32,7 @@ from dormer.offers.transaction_sync import (
     is_document_outstanding,
     track_pending_document,
 )
-from dormer.offers.version_history import list_acceptable_versions, void_signature_requests
+from dormer.offers.version_history import require_acceptable, void_signature_requests
 from dormer.transactions.activity import record_activity
 from dormer.transactions.models import Transaction
 from dormer.users.models import User
@@ -82,7 +82,7 @@ def store_executed_copy(version: OfferVersion, actor: User, stored_file: StoredF
     is_accepted = offer.accepted_version_number == version.number
     if not is_accepted:
         get_negotiable_transaction(offer)
-        _require_acceptable(version)
+        require_acceptable(version)
     elif replaced_file:
         raise ConflictError(
             "version_has_file", f"offer_version_id={version.id} already has its executed copy"
@@ -95,15 +95,8 @@ def store_executed_copy(version: OfferVersion, actor: User, stored_file: StoredF
         attach_file_once(get_transaction(offer), stored_file, EXECUTED_COPY_TITLE, actor, is_retained=True)
 
 
-def _require_acceptable(version: OfferVersion) -> None:
-    if version not in list_acceptable_versions(version.offer):
-        raise ConflictError(
-            "version_superseded", f"offer_version_id={version.id} was replaced by a later one"
-        )
-
-
 def _get_final_terms(version: OfferVersion, acceptance: OfferAcceptanceInput) -> OfferTerms:
-    _require_acceptable(version)
+    require_acceptable(version)
     terms = version.terms
     price_cents = terms.price_cents or 0
     if terms.escalation_cap_cents:

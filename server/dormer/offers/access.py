@@ -46,6 +46,11 @@ def get_visible_offer(user: User, offer_id: UUID, *, lock: bool = False) -> Offe
     return _get_offer(statement, f"offer_id={offer_id}", lock)
 
 
+def get_visible_offer_without_documents(user: User, offer_id: UUID) -> Offer:
+    statement = select_visible_offers(user).where(Offer.id == offer_id)
+    return require_found(db.session.scalar(statement), f"offer_id={offer_id}")
+
+
 def get_visible_version(user: User, offer_version_id: UUID, *, lock: bool = False) -> OfferVersion:
     statement = select_visible_offers(user).where(Offer.versions.any(OfferVersion.id == offer_version_id))
     offer = _get_offer(statement, f"offer_version_id={offer_version_id}", lock)

@@ -33,12 +33,17 @@ def _get_agreement_names(agreement: BuyerAgreement) -> set[str]:
 
 
 def find_buyer_agreement(offer: Offer, terms: OfferTerms) -> BuyerAgreement | None:
-    """Return a current agreement that names every buyer, preferring a signed one."""
-    names = get_buyer_names(terms)
-    if not names:
+    if not get_buyer_names(terms):
         return None
-    agreements = list_current_buyer_agreements(offer.owner)
-    return next((agreement for agreement in agreements if names <= _get_agreement_names(agreement)), None)
+    return match_buyer_agreement(list_current_buyer_agreements(offer.owner), terms)
+
+
+def match_buyer_agreement(agreements: Sequence[BuyerAgreement], terms: OfferTerms) -> BuyerAgreement | None:
+    """Return the first agreement that names every buyer, preferring one for the property's state."""
+    names = get_buyer_names(terms)
+    matches = [agreement for agreement in agreements if names and names <= _get_agreement_names(agreement)]
+    state_matches = [agreement for agreement in matches if agreement.state_code == terms.property.state_code]
+    return next(iter(state_matches or matches), None)
 
 
 def get_agreed_compensation(agreement: BuyerAgreement | None) -> AgreedCompensation | None:
@@ -103,8 +108,7 @@ def prefill_buyers(
 ) -> None:
     """Make the draft that of `buyers`. Whatever it held for other buyers returns to the defaults."""
     terms = offer.terms
-    previous_names = get_buyer_names(terms) | normalize_names(offer.prefill_buyer_names)
-    if previous_names and not previous_names & normalize_names(buyer.name for buyer in buyers):
+    if _is_for_other_buyers(offer, buyers):
         terms = replace(
             terms,
             contingencies=create_default_contingencies(defaults),
@@ -126,6 +130,15 @@ def prefill_buyers(
         )
     offer.terms = terms
     offer.prefill_buyer_names = [buyer.name for buyer in buyers]
+
+
+def _is_for_other_buyers(offer: Offer, buyers: list[OfferParty]) -> bool:
+    """A typed name that is part of a name in `buyers` is the search text that found them."""
+    names = normalize_names(buyer.name for buyer in buyers)
+    prefill_names, typed_names = normalize_names(offer.prefill_buyer_names), get_buyer_names(offer.terms)
+    if prefill_names and not prefill_names & names:
+        return True
+    return bool(typed_names) and not any(typed_name in name for typed_name in typed_names for name in names)
 
 
 def _copy_buyer_terms(terms: OfferTerms, source: OfferTerms) -> OfferTerms:

@@ -27,14 +27,14 @@ WIRE_FRAUD_NOTICE = Clause(
     ),
 )
 
-# The wording is prescribed by 38 CFR 36.4303(k).
+# The wording is prescribed by 38 CFR 36.4303(k), as Colorado's CBS1 contract quotes it.
 VA_ESCAPE_CLAUSE = Clause(
     key="va_escape_clause",
     title="VA escape clause",
     reason="Required for VA financing",
     text=(
         "It is expressly agreed that, notwithstanding any other provisions of this contract, the "
-        "purchaser shall not incur any penalty by forfeiture of earnest money or otherwise be "
+        "purchaser shall not incur any penalty by forfeiture of earnest money or otherwise or be "
         "obligated to complete the purchase of the property described herein, if the contract "
         "purchase price or cost exceeds the reasonable value of the property established by the "
         "Department of Veterans Affairs. The purchaser shall, however, have the privilege and option "
@@ -61,7 +61,7 @@ def _create_fha_amendatory_clause(price_cents: int) -> Clause:
             "of proceeding with consummation of the contract without regard to the amount of the "
             "appraised valuation. The appraised valuation is arrived at to determine the maximum "
             "mortgage the Department of Housing and Urban Development will insure. HUD does not "
-            "warrant the value or condition of the property. The purchaser should satisfy "
+            "warrant the value or the condition of the property. The purchaser should satisfy "
             "himself/herself that the price and condition of the property are acceptable."
         ),
     )

@@ -8,18 +8,28 @@ from sqlalchemy import select
 from dormer.core.clock import get_today
 from dormer.core.database import db
 from dormer.core.errors import InvalidFieldsError
+from dormer.core.formatting import format_cents, format_date
 from dormer.deadlines import timeline
 from dormer.deadlines.counting_rules import CountingOverride
+from dormer.deadlines.models import DeadlineType
+from dormer.deadlines.scheduling import get_local_date
 from dormer.deadlines.timeline_schemas import TimelineInput, TimelinePreview
 from dormer.forms.timelines import find_counting_override, list_form_periods
+from dormer.offers.descriptions import TermLine, describe_terms, get_contingency_field
 from dormer.offers.form_values import build_period_values
 from dormer.offers.models import ContractTerms
 from dormer.offers.periods import list_timeline_periods
-from dormer.offers.terms import OfferTerms
+from dormer.offers.terms import ContingencyKind, OfferTerms
 from dormer.offers.transaction_sync import add_parties
 from dormer.transactions.models import Transaction
 from dormer.users.models import User
 from dormer.workflows import contract_dates
+
+TERM_FIELDS_BY_DEADLINE_TYPE = {
+    DeadlineType.EARNEST_MONEY: "earnestDayCount",
+    DeadlineType.OPTION: "optionFeeCents",
+    **{DeadlineType(kind.value): get_contingency_field(kind) for kind in ContingencyKind},
+}
 
 
 def preview_timeline(
@@ -66,6 +76,27 @@ def overlay_transaction(terms: OfferTerms, transaction: Transaction) -> OfferTer
         close_date=transaction.close_date,
         possession_on=possession_on,
     )
+
+
+def describe_contract_terms(terms: OfferTerms, transaction: Transaction) -> list[TermLine]:
+    """Give each period as its date on the timeline, because amendments change dates and not day counts."""
+    texts_by_field = {}
+    for deadline in timeline.list_timeline_deadlines(transaction):
+        field = TERM_FIELDS_BY_DEADLINE_TYPE.get(deadline.deadline_type)
+        if field and (due_on := get_local_date(deadline.due_at, transaction.timezone)):
+            texts_by_field[field] = _describe_due_date(terms, deadline.deadline_type, due_on)
+    return [
+        replace(line, text=texts_by_field.get(line.field, line.text))
+        for line in describe_terms(terms, transaction.timezone)
+    ]
+
+
+def _describe_due_date(terms: OfferTerms, deadline_type: DeadlineType, due_on: date) -> str:
+    if deadline_type == DeadlineType.EARNEST_MONEY:
+        return format_date(due_on)
+    if deadline_type == DeadlineType.OPTION and terms.option_fee_cents:
+        return f"Until {format_date(due_on)}, for {format_cents(terms.option_fee_cents)}"
+    return f"Until {format_date(due_on)}"
 
 
 def save_contract_terms(transaction: Transaction, terms: OfferTerms) -> None:

@@ -18,6 +18,7 @@ from dormer.offers.defaults import (
     create_default_contingencies,
     get_office_defaults,
 )
+from dormer.offers.descriptions import describe_parties
 from dormer.offers.documents import sync_documents
 from dormer.offers.draft_schemas import BuyerSourceInput, OfferCreationInput
 from dormer.offers.drafts import fill_property_defaults, update_timezone
@@ -27,9 +28,11 @@ from dormer.offers.periods import get_office_id, get_state_code
 from dormer.offers.terms import (
     ContingencyKind,
     OfferAgent,
+    OfferParty,
     OfferTerms,
     get_contingency,
     list_waived_contingencies,
+    normalize_names,
 )
 from dormer.offers.transaction_sync import prefill_from_transaction
 from dormer.offers.version_history import find_current_version, get_buyer_terms
@@ -56,9 +59,11 @@ def create_offer(user: User, creation_input: OfferCreationInput) -> Offer:
     _fill_dates(offer, defaults, source_offer)
     fill_property_defaults(offer, defaults)
 
+    transaction_buyers = offer.terms.buyers
     if source_offer_id or creation_input.buyer_agreement_id:
         prefill_from_buyer_source(user, offer, creation_input)
-    elif transaction_buyers := offer.terms.buyers:
+        _require_shared_buyer(offer, transaction_buyers)
+    elif transaction_buyers:
         earlier_offer = buyers.find_earlier_offer(offer, transaction_buyers)
         buyers.prefill_buyers(offer, transaction_buyers, earlier_offer, defaults)
     if source_offer:
@@ -83,6 +88,14 @@ def prefill_from_buyer_source(user: User, offer: Offer, source: BuyerSourceInput
     else:
         raise InvalidFieldsError({"buyerAgreementId": "Choose the buyers."})
     buyers.prefill_buyers(offer, offer_buyers, earlier_offer, get_office_defaults(get_office_id(offer)))
+
+
+def _require_shared_buyer(offer: Offer, transaction_buyers: list[OfferParty]) -> None:
+    """Generating would otherwise overwrite the transaction's contacts with the offer's buyers."""
+    transaction_names = normalize_names(buyer.name for buyer in transaction_buyers)
+    if transaction_names and not transaction_names & buyers.get_buyer_names(offer.terms):
+        message = f"That transaction is for {describe_parties(transaction_buyers)}."
+        raise InvalidFieldsError({"transactionId": message})
 
 
 def _build_offer(user: User, creation_input: OfferCreationInput, transaction: Transaction | None) -> Offer:
@@ -158,6 +171,10 @@ def _copy_negotiated_terms(terms: OfferTerms, source: OfferTerms) -> OfferTerms:
         )
         for kind in ContingencyKind
     }
+    if terms.property.state_code == source.property.state_code and source.option_fee_cents:
+        terms = replace(
+            terms, option_fee_cents=source.option_fee_cents, option_day_count=source.option_day_count
+        )
     return replace(
         terms,
         seller_concession_cents=source.seller_concession_cents,

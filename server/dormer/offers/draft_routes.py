@@ -100,7 +100,7 @@ def generate_offer(generation_input: schemas.GenerationInput, offer_id: UUID) ->
 
 
 @blueprint.post("/offers/<uuid:offer_id>/documents")
-@blueprint.form(schemas.AgentDocumentInput)
+@blueprint.query(schemas.AgentDocumentInput)
 @blueprint.files(FileUploadSchema)
 @blueprint.returns(OfferDraft, 201)
 def add_offer_document(

@@ -1,10 +1,10 @@
 """What happens between generating an offer and accepting it: sending, counters, rejection, withdrawal."""
 
 from dataclasses import replace
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from dormer.core.clock import get_now, get_today
-from dormer.core.errors import ConflictError, InvalidFieldsError
+from dormer.core.errors import ConflictError, InvalidFieldsError, require_found
 from dormer.core.formatting import format_cents
 from dormer.files.models import StoredFile
 from dormer.offers import version_history as history
@@ -106,8 +106,9 @@ def list_term_warnings(offer: Offer, terms: OfferTerms) -> list[Finding]:
 def record_counter(offer: Offer, actor: User, counter_input: CounterInput) -> None:
     """Store the seller's terms as a version, and start the buyers' answer from them."""
     transaction = get_negotiable_transaction(offer)
-    if offer.status == OfferStatus.GENERATED and (unsent_version := find_sendable_version(offer)):
-        mark_sent(unsent_version, actor)
+    answered_version = _find_answered_version(offer, counter_input.answered_version_id)
+    if answered_version and answered_version.exchanged_at is None:
+        mark_sent(answered_version, actor)
     previous_version = history.find_last_exchanged_version(offer)
     if previous_version is None:
         raise ConflictError("offer_not_sent", f"offer_id={offer.id} has no version that was sent")
@@ -136,6 +137,15 @@ def record_counter(offer: Offer, actor: User, counter_input: CounterInput) -> No
         transaction, actor, f"Recorded the seller’s counter at {format_cents(terms.price_cents or 0)}"
     )
     publish_offer_change(offer)
+
+
+def _find_answered_version(offer: Offer, version_id: UUID | None) -> OfferVersion | None:
+    if version_id is None:
+        return next(iter(history.list_acceptable_versions(offer)), None)
+    versions_by_id = {version.id: version for version in offer.versions}
+    version = require_found(versions_by_id.get(version_id), f"answered_version_id={version_id}")
+    history.require_acceptable(version)
+    return version
 
 
 def store_counter_file(version: OfferVersion, actor: User, stored_file: StoredFile) -> None:

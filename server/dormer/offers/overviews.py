@@ -12,7 +12,7 @@ from dormer.offers import version_history as history
 from dormer.offers.access import select_offers, select_visible_offers
 from dormer.offers.buyers import get_buyer_names
 from dormer.offers.changes import TermChange, list_term_changes
-from dormer.offers.contract_terms import find_contract_terms, overlay_transaction
+from dormer.offers.contract_terms import describe_contract_terms, find_contract_terms, overlay_transaction
 from dormer.offers.descriptions import describe_contingency, describe_terms
 from dormer.offers.drafts import is_deletable, is_editable
 from dormer.offers.models import (
@@ -119,6 +119,11 @@ def describe_offer(offer: Offer) -> OfferDetail:
     transaction, is_accepted = offer.transaction, offer.status == OfferStatus.ACCEPTED
     contract_terms = find_contract_terms(transaction) if transaction and is_accepted else None
     terms = replace(contract_terms, expires_at=None) if contract_terms else _get_current_terms(offer)
+    term_lines = (
+        describe_contract_terms(terms, transaction)
+        if transaction and is_accepted
+        else describe_terms(terms, offer.timezone)
+    )
     current_version, counter = history.find_current_version(offer), history.find_open_counter(offer)
     sendable_version = find_sendable_version(offer)
     other_offers = _list_other_open_offers(offer) if is_accepted or offer.status in LOST_STATUSES else []
@@ -128,7 +133,7 @@ def describe_offer(offer: Offer) -> OfferDetail:
     attached_file_ids = list_attached_file_ids(transaction)
     return OfferDetail(
         **vars(summarize_offer(offer, terms)),
-        current_term_lines=[line for line in describe_terms(terms, offer.timezone) if line.text],
+        current_term_lines=[line for line in term_lines if line.text],
         current_version_id=current_version.id if current_version else None,
         open_counter_id=counter.id if counter else None,
         counter_warnings=list_term_warnings(offer, counter.terms) if counter else [],

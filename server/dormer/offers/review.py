@@ -49,28 +49,35 @@ from dormer.offers.version_history import get_next_version_number
 
 
 def build_context(offer: Offer, terms: OfferTerms, agreement: BuyerAgreement | None) -> ComplianceContext:
+    """Return what the rules about terms need. It reads neither the listing nor the documents."""
     return ComplianceContext(
         terms=terms,
         now=get_now(),
         timezone=offer.timezone,
-        listing=get_listing_state(offer),
         agreed_compensation=get_agreed_compensation(agreement),
+        closing_day_label=_find_non_business_day_label(terms.close_date, get_state_code(offer, terms)),
+    )
+
+
+def check_draft(offer: Offer, agreement: BuyerAgreement | None, form_set: FormSet) -> ComplianceResult:
+    documents = [document for document in list_documents(offer) if not document.is_removed]
+    context = replace(
+        build_context(offer, offer.terms, agreement),
+        listing=get_listing_state(offer),
         document_problems=[
             DocumentProblem(
                 field=f"documents.{document.id}",
                 title=document.title,
                 is_unreadable=bool(document.mls_read_error),
             )
-            for document in list_documents(offer)
-            if lacks_file(document) and not (document.is_removed or document.is_pending_upload)
+            for document in documents
+            if lacks_file(document) and not document.is_pending_upload
         ],
         prefill_buyer_names=offer.prefill_buyer_names,
-        closing_day_label=_find_non_business_day_label(terms.close_date, get_state_code(offer, terms)),
+        buyer_document_titles=[document.title for document in documents if document.is_buyer_document],
+        form_set=form_set,
     )
-
-
-def check_draft(offer: Offer, agreement: BuyerAgreement | None, form_set: FormSet) -> ComplianceResult:
-    return run_checks(replace(build_context(offer, offer.terms, agreement), form_set=form_set))
+    return run_checks(context)
 
 
 def review_draft(offer: Offer) -> schemas.OfferDraft:

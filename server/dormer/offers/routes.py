@@ -12,7 +12,7 @@ from dormer.files.responses import send_file_content, send_page_image
 from dormer.files.schemas import FileUpload, FileUploadSchema
 from dormer.files.service import store_uploaded_parts
 from dormer.offers import acceptance, drafts, negotiation, overviews, schemas, sending
-from dormer.offers.access import get_visible_offer, get_visible_version
+from dormer.offers.access import get_visible_offer, get_visible_offer_without_documents, get_visible_version
 from dormer.offers.models import OfferVersion
 from dormer.offers.overviews import describe_offer, describe_version
 from dormer.offers.schemas import OfferDetail, OfferVersionDetail
@@ -48,7 +48,7 @@ def count_offers() -> schemas.OfferCounts:
 @blueprint.get("/offers/<uuid:offer_id>")
 @blueprint.returns(OfferDetail)
 def get_offer(offer_id: UUID) -> OfferDetail:
-    return describe_offer(get_visible_offer(get_current_user(), offer_id))
+    return describe_offer(get_visible_offer_without_documents(get_current_user(), offer_id))
 
 
 @blueprint.delete("/offers/<uuid:offer_id>")

@@ -138,6 +138,8 @@ class OfferEmailInput:
 class CounterInput:
     id: UUID | None = None
     terms: OfferTerms
+    # One of `OfferDetail.acceptable_version_ids`. None means the first.
+    answered_version_id: UUID | None = None
 
 
 class OfferOutcome(StrEnum):

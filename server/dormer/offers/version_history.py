@@ -40,9 +40,21 @@ def find_open_counter(offer: Offer) -> OfferVersion | None:
 
 
 def list_acceptable_versions(offer: Offer) -> list[OfferVersion]:
-    """Return the last exchanged version, then a later one that may have gone out some other way."""
+    """Return the last exchanged version and a later one that may have gone out some other way.
+
+    The likelier one is first: the later one, if it was written after the exchanged one had ended.
+    """
     candidates = [find_last_exchanged_version(offer), find_latest_version(offer)]
+    if offer.status == OfferStatus.GENERATED:
+        candidates.reverse()
     return list(dict.fromkeys(version for version in candidates if version))
+
+
+def require_acceptable(version: OfferVersion) -> None:
+    if version not in list_acceptable_versions(version.offer):
+        raise ConflictError(
+            "version_superseded", f"offer_version_id={version.id} was replaced by a later one"
+        )
 
 
 def get_buyer_terms(offer: Offer) -> OfferTerms:

@@ -46,6 +46,6 @@ def open_image(content):
     return Image.open(BytesIO(content))
 
 
-def build_upload(*contents, file_name="upload.pdf", **form_values):
+def build_upload(*contents, file_name="upload.pdf"):
     """Return the `data` of a multipart request: `client.post(path, data=build_upload(make_pdf()))`."""
-    return {"file": [(BytesIO(content), file_name) for content in contents], **form_values}
+    return {"file": [(BytesIO(content), file_name) for content in contents]}

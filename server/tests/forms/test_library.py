@@ -19,7 +19,7 @@ def admin_client(client_for, admin):
 
 @pytest.fixture
 def form_path(admin_client):
-    response = admin_client.post("/forms", data=build_upload(ADDENDUM.content, title="Well addendum"))
+    response = admin_client.post("/forms?title=Well addendum", data=build_upload(ADDENDUM.content))
     return f"/forms/{response.json['form']['id']}"
 
 
@@ -71,7 +71,7 @@ def test_upload_finds_the_fields_in_reading_order(admin_client, form_path):
     ids=["no fields", "image", "empty", "password", "superseded"],
 )
 def test_upload_refuses_an_unusable_file(admin_client, content, expected_code):
-    response = admin_client.post("/forms", data=build_upload(content, title="Form"))
+    response = admin_client.post("/forms?title=Form", data=build_upload(content))
 
     assert (response.json["code"], admin_client.get("/forms").json["items"]) == (expected_code, [])
 

@@ -4,6 +4,8 @@ import io
 
 import pdfplumber
 
+from tests.files.contents import build_upload
+
 
 def read_json(response):
     assert response.status_code < 300, response.json
@@ -46,6 +48,11 @@ def list_codes(findings):
 
 def find_document(draft, title):
     return next(document for document in draft["documents"] if document["title"] == title)
+
+
+def add_document(client, draft, content, **query):
+    path = f"/offers/{draft['id']}/documents"
+    return read_json(client.post(path, query_string=query, data=build_upload(content)))
 
 
 def update_document(client, draft, title, **body):

@@ -5,9 +5,10 @@ import pytest
 
 from dormer.buyer_agreements.models import AgreementBuyer
 from tests.buyer_agreements.factories import BuyerAgreementFactory
-from tests.files.contents import build_upload, make_pdf
+from tests.files.contents import make_pdf
 from tests.listings.fakes import get_fake_mls, publish_listing
 from tests.offers.requests import (
+    add_document,
     create_draft,
     find_document,
     generate_version,
@@ -200,8 +201,8 @@ def earlier_offer(client):
         closeDate="2027-02-26",
         contingencies={"inspection": {"choice": "waived"}, "title": {"dayCount": 14}},
     )
-    upload = build_upload(make_pdf(1), title="Pre-approval letter", kind="pre_approval")
-    draft = read_json(client.post(f"/offers/{draft['id']}/documents", data=upload))
+    content = make_pdf(1)
+    draft = add_document(client, draft, content, title="Pre-approval letter", kind="pre_approval")
     generate_version(client, draft)
     return draft
 
@@ -307,3 +308,48 @@ def test_seller_is_validated_like_a_buyer(client):
         write_draft(client, sellers=[{"name": "  Harold Jensen "}])["terms"]["sellers"][0]["name"]
         == "Harold Jensen"
     )
+
+
+def test_picking_a_suggestion_after_a_partial_name_keeps_the_typed_terms(client, agent):
+    agreement = BuyerAgreementFactory(owner=agent)
+    draft = write_draft(client, buyers=[{"name": "Jor"}], financing="va", downPaymentBasisPoints=0)
+
+    terms = prefill_buyers(client, draft, buyerAgreementId=str(agreement.id))["terms"]
+
+    assert (terms["buyers"][0]["name"], terms["financing"]) == ("Jordan Reyes", "va")
+
+
+def test_typing_other_buyers_names_the_first_buyers_documents(client, earlier_offer):
+    draft = create_draft(client, mlsNumber="6412087", sourceOfferId=earlier_offer["id"])
+
+    findings = save_draft(client, draft, buyers=[{"name": "Mei Tanaka"}])["findings"]
+
+    [warning] = [finding for finding in findings if finding["code"] == "buyers_replaced"]
+    assert "Remove “Pre-approval letter” unless it is theirs." in warning["message"]
+
+
+def test_copy_is_refused_on_another_buyers_transaction(client, agent, earlier_offer):
+    transaction = TransactionFactory(owner=agent, side="buyer", status="listing")
+    PartyFactory(transaction=transaction, role="buyer", name="Mei Tanaka")
+
+    body = {"transactionId": str(transaction.id), "sourceOfferId": earlier_offer["id"]}
+    response = client.post("/offers", json=body)
+
+    assert response.json["fields"] == {"transactionId": "That transaction is for Mei Tanaka."}
+
+
+def test_copy_within_texas_keeps_the_option_period(client, agent):
+    publish_listing(agent, "7001001", state_code="TX", city="Austin", postal_code="78704")
+    source = write_draft(client, "7001001", optionFeeCents=500_00, optionDayCount=10)
+
+    terms = create_draft(client, mlsNumber="7001001", sourceOfferId=source["id"])["terms"]
+
+    assert (terms["optionFeeCents"], terms["optionDayCount"]) == (500_00, 10)
+
+
+def test_buyer_agreement_of_the_propertys_state_is_preferred(client, agent, clock):
+    BuyerAgreementFactory(owner=agent, state_code="MN", compensation_basis_points=250)
+    clock.shift(timedelta(minutes=1))
+    BuyerAgreementFactory(owner=agent, state_code="WI", compensation_basis_points=300)
+
+    assert write_draft(client)["buyerAgreement"]["compensationBasisPoints"] == 250

@@ -15,6 +15,7 @@ from tests.files.contents import build_upload, make_image, make_pdf
 from tests.listings.fakes import get_fake_mls, publish_listing
 from tests.offers.factories import OfferFactory, OfferVersionFactory
 from tests.offers.requests import (
+    add_document,
     create_draft,
     download_packet,
     find_document,
@@ -186,9 +187,9 @@ def test_typed_markup_is_printed_as_text(client):
 def test_photo_attachment_becomes_a_page(client):
     draft = write_draft(client)
     page_count = generate_version(client, draft)["pageCount"]
-    upload = build_upload(make_image("PNG"), title="Proof of funds", kind="proof_of_funds")
+    content = make_image("PNG")
 
-    draft = read_json(client.post(f"/offers/{draft['id']}/documents", data=upload))
+    draft = add_document(client, draft, content, title="Proof of funds", kind="proof_of_funds")
 
     assert generate_version(client, draft)["pageCount"] == page_count + 1
 

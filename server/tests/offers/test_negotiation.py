@@ -246,3 +246,21 @@ def test_home_lists_the_offers_that_await_an_answer(client, offer):
     write_draft(client)
 
     assert [item["id"] for item in client.get("/home").json["awaitingOffers"]] == [offer["id"]]
+
+
+def test_revision_after_a_rejection_is_the_version_that_awaits_an_answer(client, offer):
+    client.put(f"/offers/{offer['id']}/outcome", json={"outcome": "rejected"})
+
+    revision = generate_version(client, save_draft(client, get_draft(client, offer), priceCents=495_000_00))
+
+    assert get_offer(client, offer)["acceptableVersionIds"][0] == revision["id"]
+
+
+def test_counter_to_a_version_delivered_elsewhere_is_compared_with_that_version(client, offer):
+    draft = save_draft(client, get_draft(client, offer), sellerConcessionCents=3_000_00)
+    revision = generate_version(client, draft)
+
+    body = {"terms": revision["terms"] | {"earnestCents": 9_000_00}, "answeredVersionId": revision["id"]}
+    counter = read_json(client.post(f"/offers/{offer['id']}/counters", json=body))["versions"][-1]
+
+    assert [change["label"] for change in counter["changes"]] == ["Earnest money"]

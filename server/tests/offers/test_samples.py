@@ -8,6 +8,7 @@ from dormer.integrations.mls.client import MlsVendor
 from tests.files.contents import build_upload
 from tests.listings.loopback_mls import connect_loopback_mls, serve_loopback_mls
 from tests.offers.requests import (
+    add_document,
     find_document,
     generate_version,
     open_packet,
@@ -59,8 +60,8 @@ def test_encrypted_lead_disclosure_ends_the_packet(client, draft):
 @pytest.mark.parametrize("file_name", ["scanned_ccitt.pdf", "hud1_acroform.pdf", "iphone8plus_rotated.heic"])
 def test_real_attachment_adds_all_its_pages(client, draft, samples_directory, file_name):
     page_count = generate_version(client, draft)["pageCount"]
-    upload = build_upload((samples_directory / "uploads" / file_name).read_bytes(), title="Proof of funds")
-    draft = read_json(client.post(f"/offers/{draft['id']}/documents", data=upload))
+    content = (samples_directory / "uploads" / file_name).read_bytes()
+    draft = add_document(client, draft, content, title="Proof of funds")
 
     version = generate_version(client, draft)
 

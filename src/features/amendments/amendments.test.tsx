@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { getDevice } from '@/device';
 import { mockError, mockResponse } from '@test/api';
 import { buildAmendment, buildContractOverview } from '@test/factories/contracts';
+import { buildSignatureSubject } from '@test/factories/documents';
 import { renderScreen } from '@test/render';
 
 import { AmendmentFormScreen, AmendmentScreen, TerminationScreen } from '.';
@@ -86,6 +87,18 @@ describe('amendment screen', () => {
     await screen.findByText('In force');
 
     expect(screen.queryByRole('button', { name: 'Mark signed by all' })).toBeNull();
+  });
+
+  it('asks for a confirmation when a signed copy is uploaded', async () => {
+    mockResponse('get', '/signature-subject', { subject: buildSignatureSubject(), latestRequest: null });
+    renderWithContract(
+      <AmendmentScreen />,
+      buildContractOverview({ amendments: [buildAmendment({ pdfStatus: 'ready' })] }),
+    );
+
+    await press('button', 'Upload a signed copy');
+
+    expect(await screen.findByRole('button', { name: 'Put it in force' })).toBeOnTheScreen();
   });
 
   it('says why marking it signed was refused', async () => {

@@ -27,6 +27,7 @@ export const counterSchema = z.object({
     compensationCents: optionalNumberSchema,
     earnestCents: requireValue(z.number(), 'Enter the earnest money, or $0.'),
     earnestDayCount: optionalNumberSchema,
+    earnestHolder: optionalTextSchema,
     optionFeeCents: optionalNumberSchema,
     optionDayCount: optionalNumberSchema,
     closeDate: requireValue(z.string(), 'Choose the closing date.'),
@@ -51,6 +52,7 @@ export function buildCounterValues(terms: OfferTerms): CounterValues {
     terms: {
       ...terms,
       expiresAt: null,
+      earnestHolder: terms.earnestHolder ?? '',
       property: { inclusions: terms.property.inclusions ?? '', exclusions: terms.property.exclusions ?? '' },
       additionalTerms: terms.additionalTerms ?? '',
     },

@@ -160,6 +160,7 @@ describe('recording a counter', () => {
     await waitFor(() => expect(requests).toHaveLength(1));
     expect(requests[0]?.body).toEqual({
       id: expect.any(String),
+      answeredVersionId: 'version-1',
       terms: buildOfferTerms({ priceCents: 505_000_00, expiresAt: null }),
     });
   });
@@ -216,5 +217,32 @@ describe('recording acceptance', () => {
       finalPriceCents: 485_000_00,
       acknowledgedWarningCodes: ['compensation_shortfall'],
     });
+  });
+});
+
+describe('a counter to a version that was delivered elsewhere', () => {
+  it('starts from that version and keeps what was typed', async () => {
+    const revision = buildOfferVersion({
+      id: 'version-2',
+      number: 2,
+      exchangedAt: null,
+      terms: buildOfferTerms({ priceCents: 490_000_00, sellerConcessionCents: 3_000_00 }),
+    });
+    const requests = mockResponse('post', '/offers/offer-1/counters', buildOffer());
+    renderOffer(<CounterScreen />, {
+      versions: [buildOfferVersion(), revision],
+      acceptableVersionIds: ['version-1', 'version-2'],
+    });
+    fireEvent.changeText(await screen.findByLabelText('Earnest money'), '9000');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Version 2, $490,000' }));
+    await pressButton('Record the counter');
+
+    await waitFor(() =>
+      expect(requests[0]?.body).toMatchObject({
+        answeredVersionId: 'version-2',
+        terms: { priceCents: 490_000_00, sellerConcessionCents: 3_000_00, earnestCents: 9_000_00 },
+      }),
+    );
   });
 });

@@ -76,6 +76,8 @@ class ComplianceContext:
     document_problems: Sequence[DocumentProblem] = ()
     # The buyers whose earlier offer or agreement prefilled this one.
     prefill_buyer_names: Sequence[str] = ()
+    # The packet's documents that are about the buyers, such as a pre-approval letter.
+    buyer_document_titles: Sequence[str] = ()
     # "a Saturday" or a holiday's name, if closing falls on one.
     closing_day_label: str | None = None
     form_set: FormSet | None = None

@@ -58,6 +58,8 @@ def check_buyer_identity(context: ComplianceContext) -> Iterator[Finding]:
             f"This offer was filled in for {join_names(list(prefill_names))}. "
             "Check that its financing and contingencies are right for these buyers."
         )
+        for title in context.buyer_document_titles:
+            message += f" Remove “{title}” unless it is theirs."
         yield create_warning("buyers_replaced", OfferStep.FINANCING, "financing", message)
 
 

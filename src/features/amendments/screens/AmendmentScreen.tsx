@@ -21,7 +21,6 @@ import {
   showSuccess,
   StackHeader,
   SummaryCard,
-  Text,
 } from '@/components/ui';
 import { SignatureCard } from '@/features/signatures';
 
@@ -103,12 +102,11 @@ function AmendmentView({ transaction, amendment, onRefresh }: AmendmentViewProps
       <ChangeList changes={amendment.terms.changes} />
       <AmendmentFileRow amendment={amendment} />
       {isOpen && amendment.pdfStatus === 'ready' && (
-        <>
-          <Text variant="caption">
-            Uploading a signed copy puts the amendment in force, so wait until it has every signature.
-          </Text>
-          <SignatureCard subjectType="amendment" subjectId={amendment.id} />
-        </>
+        <SignatureCard
+          subjectType="amendment"
+          subjectId={amendment.id}
+          onUploadPress={() => setOpenSheet('signing')}
+        />
       )}
       {openSheet === 'signing' && (
         <MarkSignedSheet transaction={transaction} amendment={amendment} onClose={closeSheet} />

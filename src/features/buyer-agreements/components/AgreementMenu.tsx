@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -67,6 +68,13 @@ export function AgreementMenu({ agreement }: { agreement: BuyerAgreement }) {
           title="Buyer agreement"
           onClose={() => setIsOpen(false)}
           actions={[
+            (agreement.status === 'signed' || agreement.status === 'unsigned') && {
+              label: 'Write an offer',
+              description: 'With these buyers and your compensation filled in',
+              icon: FilePenLine,
+              onPress: () =>
+                router.push({ pathname: '/offer-writer', params: { buyerAgreementId: agreement.id } }),
+            },
             !isSigned && {
               label: 'Edit',
               icon: Pencil,

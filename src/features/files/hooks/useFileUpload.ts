@@ -7,7 +7,7 @@ import { type Upload, uploadFiles } from '@/api/transfers';
 
 import { MAX_UPLOAD_BYTES } from '../fileTexts';
 
-export type UploadTarget = Pick<Upload, 'path' | 'method' | 'fields'>;
+export type UploadTarget = Pick<Upload, 'path' | 'method'>;
 type UploadRequest = UploadTarget & Pick<Upload, 'files'>;
 
 /** Sending the same request again reuses its idempotency key, so a lost response stores nothing twice. */

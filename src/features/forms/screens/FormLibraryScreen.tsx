@@ -67,7 +67,7 @@ export function FormLibraryScreen() {
           title="Add a form"
           isPdfOnly
           asksForName
-          buildTarget={(title) => ({ path: '/forms', fields: { title } })}
+          buildTarget={(title) => ({ path: `/forms?title=${encodeURIComponent(title)}` })}
           errorMessages={FORM_ERROR_MESSAGES}
           onUploaded={openUploadedForm}
           onClose={() => setIsUploading(false)}

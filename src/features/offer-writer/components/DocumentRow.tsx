@@ -9,7 +9,7 @@ import { useState } from 'react';
 
 import { updateOfferDocument } from '@/api/generated/api';
 import type { OfferDocumentChoiceInput, OfferDocumentRow } from '@/api/generated/api.schemas';
-import { ActionSheet, IconButton, IconTile, ListRow, Sheet, Text } from '@/components/ui';
+import { ActionSheet, IconButton, IconTile, ListRow, Row, Sheet, Text } from '@/components/ui';
 import { FileUploadSheet, openFile } from '@/features/files';
 import { formatCount, joinFacts } from '@/lib/text';
 import type { ColorName } from '@/theme';
@@ -67,13 +67,23 @@ export function DocumentRow({ document }: { document: OfferDocumentRow }) {
         leading={<IconTile icon={icon} color={color} />}
         onPress={openDocument}
         action={
-          <IconButton
-            variant="plain"
-            icon={isRequired ? Lock : isRemoved ? Undo2 : X}
-            label={`${isRemoved ? 'Restore' : 'Remove'} ${title}`}
-            disabled={isRequired || update.isPending}
-            onPress={() => update.mutate({ isRemoved: !isRemoved })}
-          />
+          <Row gap="none">
+            {isRequired && fileId !== null && (
+              <IconButton
+                variant="plain"
+                icon={Upload}
+                label={`Replace ${title}`}
+                onPress={() => setOpenSheet('upload')}
+              />
+            )}
+            <IconButton
+              variant="plain"
+              icon={isRequired ? Lock : isRemoved ? Undo2 : X}
+              label={`${isRemoved ? 'Restore' : 'Remove'} ${title}`}
+              disabled={isRequired || update.isPending}
+              onPress={() => update.mutate({ isRemoved: !isRemoved })}
+            />
+          </Row>
         }
       />
       {openSheet === 'clause' && (

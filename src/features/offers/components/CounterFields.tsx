@@ -122,6 +122,7 @@ function MoneyFields({ control, version: { terms } }: Omit<CounterFieldsProps, '
         unit="days"
         hint={describePrevious(terms.earnestDayCount, formatDayCount)}
       />
+      <TextField control={control} name="terms.earnestHolder" label="Deposit held by" />
       {terms.optionFeeCents ? (
         <>
           <MoneyField

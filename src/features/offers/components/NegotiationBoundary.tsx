@@ -16,7 +16,7 @@ import { findVersion } from '../offerVersions';
 
 interface NegotiationBoundaryProps {
   title: string;
-  /** `version` is the last one that both sides have seen. */
+  /** `version` is the one that the seller most likely answered. */
   children: (offer: OfferDetail, version: OfferVersionDetail) => ReactNode;
 }
 

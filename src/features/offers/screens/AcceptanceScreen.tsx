@@ -26,6 +26,7 @@ import { requireValue } from '@/lib/validation';
 
 import { AcceptancePreview } from '../components/AcceptancePreview';
 import { NegotiationBoundary } from '../components/NegotiationBoundary';
+import { VersionChips } from '../components/VersionChips';
 import { VersionUploadSheet } from '../components/VersionUploadButton';
 import { useAcceptancePreviewQuery } from '../hooks/offerQueries';
 import { useOfferUpdate } from '../hooks/useOfferActions';
@@ -44,8 +45,8 @@ export function AcceptanceScreen() {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   return (
     <NegotiationBoundary title={TITLE}>
-      {(offer, exchangedVersion) => {
-        const version = findVersion(offer, selectedId) ?? exchangedVersion;
+      {(offer, likelierVersion) => {
+        const version = findVersion(offer, selectedId) ?? likelierVersion;
         return (
           <AcceptanceForm key={version.id} offer={offer} version={version} onSelectVersion={setSelectedId} />
         );
@@ -139,24 +140,17 @@ function AcceptanceForm({ offer, version, onSelectVersion }: AcceptanceFormProps
 function AcceptedTermsCard({ offer, version, onSelectVersion }: AcceptanceFormProps) {
   const { priceCents, escalationCapCents, closeDate } = version.terms;
   const price = formatCents(priceCents ?? 0) + (escalationCapCents ? ' before escalation' : '');
-  const versions = offer.versions.filter(({ id }) => offer.acceptableVersionIds.includes(id));
   return (
     <SummaryCard
       label={`${getVersionName(version)}, version ${version.number}`}
       sentence={`Both sides signed at ${price}${closeDate ? `, closing ${formatDate(closeDate, 'weekdayLong')}` : ''}.`}
     >
-      {versions.length > 1 && (
-        <Row wrap role="radiogroup" aria-label="The version that was signed">
-          {versions.map(({ id, number, terms }) => (
-            <Chip
-              key={id}
-              label={`Version ${number}, ${formatCents(terms.priceCents ?? 0)}`}
-              isSelected={id === version.id}
-              onPress={() => onSelectVersion(id)}
-            />
-          ))}
-        </Row>
-      )}
+      <VersionChips
+        label="The version that was signed"
+        offer={offer}
+        selectedId={version.id}
+        onSelect={({ id }) => onSelectVersion(id)}
+      />
     </SummaryCard>
   );
 }

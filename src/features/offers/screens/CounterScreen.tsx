@@ -8,6 +8,7 @@ import { navigateBack, Screen, showSuccess, StackHeader, Text } from '@/componen
 
 import { CommonCounterFields, OtherCounterFields } from '../components/CounterFields';
 import { NegotiationBoundary } from '../components/NegotiationBoundary';
+import { VersionChips } from '../components/VersionChips';
 import { VersionUploadSheet } from '../components/VersionUploadButton';
 import { applyCounter, buildCounterValues, counterSchema } from '../counterForm';
 import { useOfferUpdate } from '../hooks/useOfferActions';
@@ -28,19 +29,28 @@ function CounterForm({ offer, latestVersion }: { offer: OfferDetail; latestVersi
   const updateOffer = useOfferUpdate();
   const [counterId] = useState(randomUUID);
   // The recorded counter becomes the latest version while this screen is still showing.
-  const [version] = useState(latestVersion);
+  const [version, setVersion] = useState(latestVersion);
   const recordedCounter = findVersion(offer, counterId);
   const form = useZodForm({
     schema: counterSchema,
     defaultValues: buildCounterValues(version.terms),
     errorMessages: OFFER_ERROR_MESSAGES,
     async onSubmit(output) {
-      const counter = { id: counterId, terms: applyCounter(version.terms, output) };
+      const counter = {
+        id: counterId,
+        answeredVersionId: version.id,
+        terms: applyCounter(version.terms, output),
+      };
       updateOffer(await recordOfferCounter(offer.id, counter, { headers: { 'Idempotency-Key': counterId } }));
       showSuccess('Counter recorded');
     },
   });
   useDiscardGuard(form.control);
+
+  function selectVersion(answeredVersion: OfferVersionDetail) {
+    setVersion(answeredVersion);
+    form.reset(buildCounterValues(answeredVersion.terms), { keepDirtyValues: true });
+  }
 
   const fieldProps = { control: form.control, version, timezone: offer.timezone };
   return (
@@ -54,6 +64,12 @@ function CounterForm({ offer, latestVersion }: { offer: OfferDetail; latestVersi
         </>
       }
     >
+      <VersionChips
+        label="The version that the seller answered"
+        offer={offer}
+        selectedId={version.id}
+        onSelect={selectVersion}
+      />
       <Text variant="heading" role="heading">
         What did the seller change?
       </Text>

@@ -28,17 +28,27 @@ import { buildVersionQuery, openSignatureRequestForm, type SubjectReference } fr
 import { getRequestTag, SIGNATURE_ERROR_MESSAGES } from '../signatureTexts';
 import { SignerList } from './SignerList';
 
+interface SignatureCardProps extends SubjectReference {
+  /** Replaces the card's own upload, for a record whose signed copy needs a confirmation. */
+  onUploadPress?: () => void;
+}
+
 /** Everything about signing one record: starting, who has signed, reminders and the signed copy. */
-export function SignatureCard(reference: SubjectReference) {
+export function SignatureCard({ onUploadPress, ...reference }: SignatureCardProps) {
   const query = useSigningStateQuery(reference);
   return (
     <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
-      {(state) => <SigningStateCard reference={reference} state={state} />}
+      {(state) => <SigningStateCard reference={reference} state={state} onUploadPress={onUploadPress} />}
     </QueryBoundary>
   );
 }
 
-function SigningStateCard({ reference, state }: { reference: SubjectReference; state: SigningState }) {
+interface SigningStateCardProps extends Pick<SignatureCardProps, 'onUploadPress'> {
+  reference: SubjectReference;
+  state: SigningState;
+}
+
+function SigningStateCard({ reference, state, onUploadPress }: SigningStateCardProps) {
   const queryClient = useQueryClient();
   const [isUploading, setIsUploading] = useState(false);
   const { subject } = state;
@@ -90,7 +100,11 @@ function SigningStateCard({ reference, state }: { reference: SubjectReference; s
             />
           )}
           <Row wrap justify={isOpen ? 'space-between' : 'center'}>
-            <Button variant="link" label="Upload a signed copy" onPress={() => setIsUploading(true)} />
+            <Button
+              variant="link"
+              label="Upload a signed copy"
+              onPress={onUploadPress ?? (() => setIsUploading(true))}
+            />
             {isOpen && <CancelRequestButton requestId={request.id} />}
           </Row>
         </Column>

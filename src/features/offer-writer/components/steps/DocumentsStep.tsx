@@ -79,10 +79,10 @@ function AddDocumentButton() {
         <FileUploadSheet
           title={isNamedByAgent ? 'Add a document' : documentKind.label}
           asksForName={isNamedByAgent}
-          buildTarget={(name) => ({
-            path: `/offers/${draft.id}/documents`,
-            fields: { kind: documentKind.kind, title: isNamedByAgent ? name : documentKind.label },
-          })}
+          buildTarget={(name) => {
+            const title = encodeURIComponent(isNamedByAgent ? name : documentKind.label);
+            return { path: `/offers/${draft.id}/documents?kind=${documentKind.kind}&title=${title}` };
+          }}
           errorMessages={WRITER_ERROR_MESSAGES}
           onUploaded={() => editor.refresh()}
           onClose={() => setDocumentKind(null)}
