@@ -44,10 +44,11 @@ def list_open_showings(user: User) -> list[Showing]:
 def list_showing_history(user: User, query: ShowingHistoryQuery) -> Page[Showing]:
     """What `list_active_showings` omits for `query.role`, latest first."""
     is_finished = ShowingRequest.status.not_in(ACTIVE_STATUSES)
+    is_upcoming = ShowingRequest.assignee_id.is_not_distinct_from(user.id) & ~is_finished
     condition = {
         ShowingRole.REQUESTER: (ShowingRequest.requester_id == user.id) & is_finished,
         ShowingRole.ASSIGNEE: (ShowingRequest.assignee_id == user.id) & is_finished,
-        ShowingRole.INVITEE: match_invited_showings(user) & ~_match_answerable(user),
+        ShowingRole.INVITEE: match_invited_showings(user) & ~_match_answerable(user) & ~is_upcoming,
     }[query.role]
     sort_columns = [ShowingRequest.window_start, ShowingRequest.id]
     page = paginate(select_showings().where(condition), sort_columns, query.cursor, descending=True)

@@ -104,6 +104,18 @@ def test_taken_request_moves_from_the_inbox_to_history(accepted_path, clients):
     assert clients["Ben"].get("/showings/overview").json["activeShowings"] == []
 
 
+def test_upcoming_showing_is_not_in_the_history_of_its_assignee(accepted_path, clients):
+    assert clients["Ada"].get("/showings/history?role=invitee").json["items"] == []
+
+
+def test_declined_unassigned_request_is_in_history(showing_path, clients):
+    clients["Ada"].post(f"{showing_path}/decline")
+
+    history = clients["Ada"].get("/showings/history?role=invitee").json["items"]
+
+    assert [showing["invitationStatus"] for showing in history] == ["declined"]
+
+
 @pytest.mark.parametrize(("name", "expected_roles"), [("Ada", ["invitee"]), ("Dee", [])])
 def test_home_lists_unanswered_invitations(showing_path, clients, name, expected_roles):
     showings = clients[name].get("/home").json["openShowings"]

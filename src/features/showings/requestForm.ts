@@ -2,9 +2,12 @@ import { addHours, addMinutes, startOfHour } from 'date-fns';
 import { z } from 'zod';
 
 import type { ShowingRequestInput } from '@/api/generated/api.schemas';
+import { addCalendarDays, buildInstant, getCalendarDate, getClockTime } from '@/lib/dates';
 import { optionalPhoneSchema, optionalTextSchema, requireText } from '@/lib/validation';
 
 const DEFAULT_LEAD_HOURS = 2;
+const EARLIEST_DEFAULT_TIME = '09:00';
+const LATEST_DEFAULT_TIME = '19:00';
 
 export const requestSchema = z
   .object({
@@ -29,12 +32,22 @@ export const requestSchema = z
 
 export type RequestValues = z.input<typeof requestSchema>;
 
-export function buildDefaultValues(transactionId: string | null): RequestValues {
+/** A whole hour that is one to two hours away, or the next morning if that falls at night. */
+export function getDefaultWindowStart(now: Date, timezone: string): string {
+  const instant = startOfHour(addHours(now, DEFAULT_LEAD_HOURS)).toISOString();
+  const [date, time] = [getCalendarDate(instant, timezone), getClockTime(instant, timezone)];
+  if (time < EARLIEST_DEFAULT_TIME) return buildInstant(date, EARLIEST_DEFAULT_TIME, timezone);
+  if (time > LATEST_DEFAULT_TIME)
+    return buildInstant(addCalendarDays(date, 1), EARLIEST_DEFAULT_TIME, timezone);
+  return instant;
+}
+
+export function buildDefaultValues(transactionId: string | null, timezone: string): RequestValues {
   return {
     propertySource: 'transaction',
     transactionId,
     address: '',
-    windowStart: startOfHour(addHours(new Date(), DEFAULT_LEAD_HOURS)).toISOString(),
+    windowStart: getDefaultWindowStart(new Date(), timezone),
     durationMinutes: 60,
     clientName: '',
     clientPhone: '',

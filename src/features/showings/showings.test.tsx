@@ -9,6 +9,7 @@ import { buildShowing } from '@test/factories/showings';
 import { renderScreen } from '@test/render';
 
 import { RequestHelpScreen, ShowingFeesScreen, ShowingScreen, ShowingsScreen } from '.';
+import { getDefaultWindowStart } from './requestForm';
 import { formatTimeRange } from './showingText';
 
 const ASSIGNMENT: Partial<Showing> = {
@@ -166,4 +167,12 @@ it.each([
   ['2027-01-11T17:00:00Z', '2027-01-11T18:00:00Z', '11:00 AM – 12:00 PM'],
 ])('formats the window from %s to %s in office time', (windowStart, windowEnd, expectedText) => {
   expect(formatTimeRange(buildShowing({ windowStart, windowEnd }))).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-11T16:20:00Z', '2027-01-11T18:00:00.000Z'],
+  ['2027-01-11T08:00:00Z', '2027-01-11T15:00:00.000Z'],
+  ['2027-01-12T02:00:00Z', '2027-01-12T15:00:00.000Z'],
+])('defaults a request made at %s to the daytime start %s', (now, expectedStart) => {
+  expect(getDefaultWindowStart(new Date(now), 'America/Chicago')).toBe(expectedStart);
 });

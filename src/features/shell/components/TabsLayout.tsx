@@ -53,5 +53,6 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 
 const useStyles = createStylesHook((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.bar },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  // Sized from its label, so that the longest one fits on a narrow phone.
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import type { Showing } from '@/api/generated/api.schemas';
-import { IconTile, ListGroup, ListRow, Section, Tag, Text } from '@/components/ui';
+import { IconTile, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import { formatCents } from '@/lib/money';
 import { joinFacts } from '@/lib/text';
 
@@ -45,9 +45,7 @@ function OpenShowingRow({ showing, now }: { showing: Showing; now: string }) {
           <Text variant="bodyStrong" color="positive">
             {formatCents(showing.feeCents)}
           </Text>
-        ) : (
-          <Tag label="Yours" />
-        )
+        ) : undefined
       }
       onPress={() => openShowing(showing.id)}
     />

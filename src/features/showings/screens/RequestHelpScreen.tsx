@@ -34,7 +34,7 @@ export function RequestHelpScreen() {
   const mutation = useShowingMutation((input: ShowingRequestInput) => createShowing(input));
   const form = useZodForm({
     schema: requestSchema,
-    defaultValues: buildDefaultValues(params.transactionId ?? null),
+    defaultValues: buildDefaultValues(params.transactionId ?? null, office.timezone),
     errorMessages: SHOWING_ERROR_MESSAGES,
     onSubmit: async (values) => {
       const showing = await mutation.mutateAsync(buildRequestInput(values, office.showingFeeCents));
@@ -64,7 +64,7 @@ export function RequestHelpScreen() {
     >
       <SummaryCard
         label={`${office.name} price`}
-        sentence="You owe it only once the showing is done."
+        sentence="Owed once the showing is done."
         trailing={<Text variant="figureLarge">{feeText}</Text>}
       />
       <ChoiceField control={control} name="propertySource" label="Where" options={SOURCE_OPTIONS} />
