@@ -1,18 +1,23 @@
 """Hands a deactivated member's open work to a colleague. Finished work keeps its agent of record."""
 
+from dataclasses import replace
+
 from sqlalchemy import Select, and_, func, or_, select, update
 
 from dormer.admin.member_schemas import OpenWorkCounts
 from dormer.buyer_agreements.models import BuyerAgreement
+from dormer.buyer_agreements.service import reassign_buyer_agreement
 from dormer.core.audit import record_audit_event
 from dormer.core.clock import get_today
 from dormer.core.database import db
 from dormer.core.errors import ConflictError, InvalidFieldsError
 from dormer.notifications.kinds import NotificationKind
 from dormer.notifications.service import notify_user
+from dormer.offers.creation import build_offer_agent
+from dormer.offers.drafts import is_editable
 from dormer.offers.models import OPEN_STATUSES as OPEN_OFFER_STATUSES
 from dormer.offers.models import Offer
-from dormer.signatures.models import SignatureRequest, SignatureRequestStatus
+from dormer.signatures.models import ACTIVE_STATUSES, SignatureRequest
 from dormer.transactions.activity import record_activity
 from dormer.transactions.models import Transaction, TransactionStatus
 from dormer.users.models import User
@@ -40,15 +45,18 @@ def reassign_open_work(admin: User, user: User, successor: User) -> None:
     # Before the transactions, by whose owner they are found.
     for offer in db.session.scalars(_select_open_offers(user)):
         offer.owner_id = successor.id
+        if is_editable(offer):
+            offer.terms = replace(offer.terms, buyer_agent=build_offer_agent(successor))
     transactions = db.session.scalars(_select_open_transactions(user)).all()
     for transaction in transactions:
         transaction.owner_id = successor.id
         record_activity(transaction, admin, f"Reassigned from {user.name} to {successor.name}")
     for agreement in db.session.scalars(_select_current_agreements(user)):
-        agreement.owner = successor
+        reassign_buyer_agreement(agreement, successor)
     db.session.execute(
         update(SignatureRequest)
-        .filter_by(brokerage_id=user.brokerage_id, requester_id=user.id, status=SignatureRequestStatus.OPEN)
+        .filter_by(brokerage_id=user.brokerage_id, requester_id=user.id)
+        .where(SignatureRequest.status.in_(ACTIVE_STATUSES))
         .values(requester_id=successor.id)
     )
     summary = f"Reassigned the open work of {user.name} to {successor.name}"

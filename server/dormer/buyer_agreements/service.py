@@ -55,11 +55,15 @@ def update_buyer_agreement(agreement: BuyerAgreement, agreement_input: BuyerAgre
     """Replace the terms and discard the PDF, which the worker then renders again."""
     _require_unsigned(agreement)
     _validate_terms(agreement.owner, agreement_input)
-    _withdraw_pdf(agreement)
     _apply_terms(agreement, agreement_input)
-    outdated_file, agreement.file = agreement.file, None
-    if outdated_file:
-        delete_file_if_unreferenced(outdated_file)
+    _discard_pdf(agreement)
+
+
+def reassign_buyer_agreement(agreement: BuyerAgreement, successor: User) -> None:
+    """An unsigned PDF names the previous agent under the agent's signature line, so it is rendered again."""
+    agreement.owner = successor
+    if agreement.signed_at is None:
+        _discard_pdf(agreement)
 
 
 def record_signed_copy(agreement: BuyerAgreement, signed_file: StoredFile, signed_at: datetime) -> None:
@@ -79,6 +83,13 @@ def delete_buyer_agreement(agreement: BuyerAgreement) -> None:
     _require_unsigned(agreement)
     _withdraw_pdf(agreement)
     agreement.archived_at = get_now()
+
+
+def _discard_pdf(agreement: BuyerAgreement) -> None:
+    _withdraw_pdf(agreement)
+    outdated_file, agreement.file = agreement.file, None
+    if outdated_file:
+        delete_file_if_unreferenced(outdated_file)
 
 
 def _withdraw_pdf(agreement: BuyerAgreement) -> None:

@@ -124,17 +124,21 @@ def _build_offer(user: User, creation_input: OfferCreationInput, transaction: Tr
     )
 
 
+def build_offer_agent(owner: User) -> OfferAgent:
+    return OfferAgent(
+        name=owner.name,
+        license_number=owner.license_number,
+        email=owner.email,
+        phone=owner.phone,
+        brokerage_name=owner.brokerage.name,
+        brokerage_license_number=owner.brokerage.license_number,
+    )
+
+
 def _build_default_terms(owner: User, defaults: OfferDefaults) -> OfferTerms:
     return replace(
         buyers.create_default_buyer_terms(defaults),
-        buyer_agent=OfferAgent(
-            name=owner.name,
-            license_number=owner.license_number,
-            email=owner.email,
-            phone=owner.phone,
-            brokerage_name=owner.brokerage.name,
-            brokerage_license_number=owner.brokerage.license_number,
-        ),
+        buyer_agent=build_offer_agent(owner),
         earnest_holder=defaults.earnest_holder,
         earnest_day_count=defaults.earnest_day_count,
         contingencies=create_default_contingencies(defaults),

@@ -1,9 +1,15 @@
 import pytest
 
+from dormer.buyer_agreements.tasks import enqueue_missing_buyer_agreement_pdfs
+from dormer.signatures.tasks import finalize_signature_request, resume_signature_finalization
 from tests.auth.helpers import post_password
 from tests.buyer_agreements.factories import BuyerAgreementFactory
+from tests.buyer_agreements.requests import create_agreement
+from tests.documents.factories import TransactionDocumentFactory
 from tests.factories import UserFactory, update_record
+from tests.forms.reading import read_pages
 from tests.offers.factories import OfferFactory
+from tests.signatures.signing import build_position, sign_all_in_person
 from tests.transactions.factories import TransactionFactory
 
 
@@ -72,6 +78,47 @@ def test_successor_gets_drafts_and_the_offers_of_open_transactions(
     deactivate(successorId=colleague.id)
 
     assert set(list_colleague_ids("/offers")) == {str(draft.id), str(accepted.id)}
+
+
+def test_draft_offer_names_the_successor(client_for, agent, colleague, deactivate):
+    draft = OfferFactory(owner=agent, transaction=None)
+
+    deactivate(successorId=colleague.id)
+
+    buyer_agent = client_for(colleague).get(f"/offers/{draft.id}/draft").json["terms"]["buyerAgent"]
+    assert (buyer_agent["name"], buyer_agent["email"]) == (colleague.name, colleague.email)
+
+
+def test_unsigned_buyer_agreement_names_the_successor(client, client_for, agent, colleague, deactivate):
+    agreement_id = create_agreement(client).json["id"]
+
+    deactivate(successorId=colleague.id)
+    enqueue_missing_buyer_agreement_pdfs()
+
+    text = " ".join(read_pages(client_for(colleague).get(f"/buyer-agreements/{agreement_id}/content").data))
+    assert (colleague.name in text, agent.name in text) == (True, False)
+
+
+def test_signatures_that_await_finalization_survive_reassignment(
+    client, admin_client, agent, colleague, deactivate, monkeypatch
+):
+    document = TransactionDocumentFactory(transaction=TransactionFactory(owner=agent))
+    body = {
+        "subjectType": "document",
+        "subjectId": document.id,
+        "fileId": document.file_id,
+        "signers": [{"role": "agent", "index": 0, "name": agent.name, "method": "in_person"}],
+        "addedPositions": [build_position("signature", 0, 1, 0.1, 0.5, role="agent")],
+    }
+    signature_request = client.post("/signature-requests", json=body).json
+    with monkeypatch.context() as patch:
+        patch.setattr(finalize_signature_request, "delay", lambda _request_id: None)
+        sign_all_in_person(client, signature_request)
+
+    deactivate(successorId=colleague.id)
+    resume_signature_finalization()
+
+    assert admin_client.get(f"/signature-requests/{signature_request['id']}").json["status"] == "completed"
 
 
 def test_successor_is_notified(client_for, colleague, deactivate):
