@@ -45,8 +45,14 @@ def load_agreement_subject(user: User, buyer_agreement_id: UUID) -> SignatureSub
     )
 
 
+def lock_agreement_subject(user: User, buyer_agreement_id: UUID) -> None:
+    get_visible_buyer_agreement(user, buyer_agreement_id, for_update=True)
+
+
 def store_signed_agreement(buyer_agreement_id: UUID, signed_file: StoredFile, signed_at: datetime) -> None:
     record_signed_copy(db.session.get_one(BuyerAgreement, buyer_agreement_id), signed_file, signed_at)
 
 
-register_subject_type(SubjectType.BUYER_AGREEMENT, load_agreement_subject, store_signed_agreement)
+register_subject_type(
+    SubjectType.BUYER_AGREEMENT, load_agreement_subject, store_signed_agreement, lock_agreement_subject
+)

@@ -35,6 +35,10 @@ def load_amendment_subject(user: User, amendment_id: UUID) -> SignatureSubject:
     )
 
 
+def lock_amendment_subject(user: User, amendment_id: UUID) -> None:
+    lock_amendment(get_visible_amendment(user, amendment_id))
+
+
 def handle_amendment_signed(amendment_id: UUID, signed_file: StoredFile, signed_at: datetime) -> None:
     amendment = db.session.get_one(
         Amendment, amendment_id, options=[joinedload(Amendment.transaction)], populate_existing=True
@@ -76,4 +80,6 @@ def _find_upload_only_reason(amendment: Amendment, state: ContractState) -> str 
     return None
 
 
-register_subject_type(SubjectType.AMENDMENT, load_amendment_subject, handle_amendment_signed)
+register_subject_type(
+    SubjectType.AMENDMENT, load_amendment_subject, handle_amendment_signed, lock_amendment_subject
+)

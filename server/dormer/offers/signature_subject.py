@@ -36,6 +36,10 @@ def load_offer_subject(user: User, offer_version_id: UUID) -> SignatureSubject:
     )
 
 
+def lock_offer_subject(user: User, offer_version_id: UUID) -> None:
+    get_visible_version(user, offer_version_id, lock=True)
+
+
 def store_signed_packet(offer_version_id: UUID, signed_file: StoredFile, signed_at: datetime) -> None:
     version = db.session.get_one(OfferVersion, offer_version_id)
     version.signed_file, version.signed_at = signed_file, signed_at
@@ -54,12 +58,14 @@ def _list_signers(version: OfferVersion, positions: list[SignerPosition]) -> lis
         )
         for index, buyer in enumerate(version.terms.buyers)
     ]
-    owner = version.offer.owner
+    # Whoever the packet names signs its agent's line, also after the offer was reassigned.
+    named_agent, owner = version.terms.buyer_agent, version.offer.owner
+    name, email = (named_agent.name, named_agent.email) if named_agent.name else (owner.name, owner.email)
     has_agent_line = any(
         (position.signer_role, position.signer_index) == (SignerRole.AGENT, 0) for position in positions
     )
     agent = SubjectSigner(
-        role=SignerRole.AGENT, index=0, name=owner.name, email=owner.email, is_required=has_agent_line
+        role=SignerRole.AGENT, index=0, name=name, email=email or None, is_required=has_agent_line
     )
     return [*buyers, agent]
 
@@ -86,4 +92,4 @@ def _find_unavailable_reason(version: OfferVersion) -> str | None:
     return None
 
 
-register_subject_type(SubjectType.OFFER, load_offer_subject, store_signed_packet)
+register_subject_type(SubjectType.OFFER, load_offer_subject, store_signed_packet, lock_offer_subject)

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from dormer.core.database import db
 from dormer.documents.service import attach_file_to_transaction
 from dormer.files.models import PDF_MIME_TYPE, StoredFile
 from dormer.files.service import store_generated_file
@@ -20,10 +21,11 @@ from dormer.signatures.subjects import (
 
 def finalize_request(request_id: UUID) -> None:
     """Does nothing unless the request is still finalizing, so it is safe to repeat."""
+    # An edit locks the subject and then voids its requests. The opposite order here would deadlock.
+    subject = find_current_subject(db.session.get_one(SignatureRequest, request_id), lock=True)
     signature_request = lock_request(request_id)
     if signature_request.status != SignatureRequestStatus.FINALIZING:
         return
-    subject = find_current_subject(signature_request)
     if subject is None:
         signature_request.status = SignatureRequestStatus.VOIDED
         return

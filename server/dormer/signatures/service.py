@@ -39,8 +39,8 @@ class SigningState:
     latest_request: SignatureRequest | None
 
 
-def get_signing_state(user: User, query: SubjectQuery) -> SigningState:
-    subject = get_visible_subject(user, query.subject_type, query.subject_id)
+def get_signing_state(user: User, query: SubjectQuery, *, lock: bool = False) -> SigningState:
+    subject = get_visible_subject(user, query.subject_type, query.subject_id, lock=lock)
     latest_request = db.session.scalar(
         select(SignatureRequest)
         .filter_by(subject_type=query.subject_type, subject_id=query.subject_id)
@@ -59,7 +59,7 @@ def list_latest_requests(transaction: Transaction) -> Sequence[SignatureRequest]
 
 
 def create_signature_request(user: User, request_input: SignatureRequestInput) -> SignatureRequest:
-    state = get_signing_state(user, request_input)
+    state = get_signing_state(user, request_input, lock=True)
     source_file = _get_signable_file(state, request_input.file_id)
     if state.subject.upload_only_reason:
         raise ConflictError("signature_subject_unavailable", state.subject.upload_only_reason)
@@ -82,7 +82,7 @@ def upload_signed_copy(
     user: User, query: SubjectVersionQuery, parts: Sequence[FileStorage]
 ) -> SignatureRequest:
     """Take a file that was signed elsewhere as the signed version, in place of any open request."""
-    state = get_signing_state(user, query)
+    state = get_signing_state(user, query, lock=True)
     source_file = _get_signable_file(state, query.file_id)
     signed_file = store_uploaded_parts(user.brokerage_id, parts)
     signature_request = _insert_request(user, query, state.subject, source_file)

@@ -10,9 +10,9 @@ from reportlab.pdfgen.canvas import Canvas
 
 from dormer.files.pdfs import flatten_annotations, save_pdf
 from dormer.files.signer_positions import PositionKind, SignerPosition
+from dormer.forms.filling import INK_COLOR
 from dormer.signatures.marks import Mark, MarkPoint, get_drawing_bounds, get_mark_font
 
-INK_COLOR = "#0B2A6B"
 STROKE_WIDTH_POINTS = 1.1
 PADDING_POINTS = 1.5
 MAX_SIGNATURE_FONT_SIZE = 17

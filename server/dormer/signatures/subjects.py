@@ -46,22 +46,35 @@ class SignatureSubject:
 SubjectLoader = Callable[[User, UUID], SignatureSubject]
 # Takes the record's ID, the signed file and the time of the last signature.
 SignedHandler = Callable[[UUID, StoredFile, datetime], None]
+# Takes the caller and the record's ID, and acquires the lock that changes to the record hold.
+SubjectLocker = Callable[[User, UUID], None]
 
 _loaders: dict[SubjectType, SubjectLoader] = {}
 _signed_handlers: dict[SubjectType, SignedHandler] = {}
+_lockers: dict[SubjectType, SubjectLocker] = {}
 
 
 def register_subject_type(
-    subject_type: SubjectType, load_subject: SubjectLoader, on_signed: SignedHandler | None = None
+    subject_type: SubjectType,
+    load_subject: SubjectLoader,
+    on_signed: SignedHandler | None = None,
+    lock_subject: SubjectLocker | None = None,
 ) -> None:
     _loaders[subject_type] = load_subject
     if on_signed:
         _signed_handlers[subject_type] = on_signed
+    if lock_subject:
+        _lockers[subject_type] = lock_subject
 
 
-def get_visible_subject(user: User, subject_type: SubjectType, subject_id: UUID) -> SignatureSubject:
+def get_visible_subject(
+    user: User, subject_type: SubjectType, subject_id: UUID, *, lock: bool = False
+) -> SignatureSubject:
+    """`lock` keeps the record's file current until commit. Acquire it before any lock on a request."""
     if subject_type not in _loaders:
         raise NotFoundError(f"subject_type={subject_type} is not registered")
+    if lock and subject_type in _lockers:
+        _lockers[subject_type](user, subject_id)
     return _loaders[subject_type](user, subject_id)
 
 
@@ -69,11 +82,15 @@ def get_requester(signature_request: SignatureRequest) -> User:
     return db.session.get_one(User, signature_request.requester_id)
 
 
-def find_current_subject(signature_request: SignatureRequest) -> SignatureSubject | None:
+def find_current_subject(
+    signature_request: SignatureRequest, *, lock: bool = False
+) -> SignatureSubject | None:
     """Return the request's subject, or None if it was deleted or its file was replaced."""
     requester = get_requester(signature_request)
     try:
-        subject = get_visible_subject(requester, signature_request.subject_type, signature_request.subject_id)
+        subject = get_visible_subject(
+            requester, signature_request.subject_type, signature_request.subject_id, lock=lock
+        )
     except NotFoundError:
         return None
     return subject if is_request_current(signature_request, subject) else None
