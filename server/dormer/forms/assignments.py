@@ -14,6 +14,7 @@ from dormer.core.fields import Name
 from dormer.files.signer_positions import PositionKind, SignerRole
 from dormer.forms.applicability import FormPurpose
 from dormer.forms.contract_terms import get_contract_terms
+from dormer.forms.custom_map_checks import list_custom_map_checks
 from dormer.forms.field_maps import FieldMap, SignerBinding, TextBinding
 from dormer.forms.pdf_fields import FormFieldType, FormLayout
 from dormer.forms.questions import AnswerType, Question
@@ -156,12 +157,14 @@ def build_field_map(
                 other.field_id for other in assignments if other.continued_field_id == assignment.field_id
             ]
             texts.append(TextBinding(fields=" ".join(field_ids), text=f"{{{name}}}"))
+    value_names = {assignment.value.name for assignment in assignments if assignment.value}
     return FieldMap(
         texts=texts,
         checkboxes=checkboxes,
         signers=signers,
         questions=list(questions.values()),
         stated_terms=_find_checkbox_terms(purpose, assignments) | {key: [] for key in printed_term_keys},
+        checks=list_custom_map_checks(purpose, value_names, printed_term_keys),
     )
 
 

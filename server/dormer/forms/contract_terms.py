@@ -24,10 +24,14 @@ def _define_contingency(name: str, label: str) -> ContractTerm:
 
 COMPENSATION_VALUE_NAMES = ("compensation_percent", "compensation_amount")
 BUYERS_TERM = ContractTerm("buyers", "the buyers’ names", ("buyer_names", "buyer_1_name"))
+SECOND_BUYER_TERM = ContractTerm(
+    "second_buyer", "the second buyer’s name", ("buyer_2_name", "buyer_names"), "buyer_2_name"
+)
 ADDITIONAL_TERMS = ContractTerm("additional_terms", "the additional terms", ("additional_terms",))
 
 OFFER_TERMS = [
     BUYERS_TERM,
+    SECOND_BUYER_TERM,
     ContractTerm("property", "the property’s address", ("street_address", "full_address")),
     ContractTerm("price", "the price", ("price",)),
     ContractTerm("earnest_money", "the earnest money", ("earnest_money",)),
@@ -53,6 +57,9 @@ OFFER_TERMS = [
         "compensation_payer=seller|listing_broker",
     ),
     ContractTerm("escalation", "the escalation clause", ("escalation_cap",)),
+    ContractTerm(
+        "loan_amount", "the loan amount or down payment", ("loan_amount", "down_payment"), "loan_amount"
+    ),
     ContractTerm("loan", "the loan", ("financing_type",), "financing_type=conventional|fha|va|usda"),
     ContractTerm(
         "seller_financing", "seller financing", ("financing_type",), "financing_type=seller_financing"
@@ -86,6 +93,7 @@ OFFER_TERMS = [
 
 BUYER_AGREEMENT_TERMS = [
     BUYERS_TERM,
+    SECOND_BUYER_TERM,
     ContractTerm("compensation", "the compensation", COMPENSATION_VALUE_NAMES),
     ContractTerm("end_date", "the end date", ("end_date",)),
     ContractTerm("start_date", "the start date", ("start_date",), needs_field=False),

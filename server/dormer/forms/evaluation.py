@@ -18,6 +18,8 @@ from dormer.forms.questions import Answers, Question, find_answer_error, format_
 from dormer.forms.text_layout import find_unprintable_characters
 from dormer.forms.value_catalog import get_value_definitions
 
+DEFAULT_REMEDY = "Ask an admin for it, or change the terms."
+
 
 class ProblemCode(StrEnum):
     UNANSWERED_QUESTION = "form_question_unanswered"
@@ -183,7 +185,7 @@ def _find_unstated_terms(
         for key, conditions in form.field_map.stated_terms.items()
         if evaluate_conditions(conditions, values)
     }
-    missing_forms = forms[0].field_map.missing_forms
+    missing_forms, remedies = forms[0].field_map.missing_forms, forms[0].field_map.remedies
     # Terms that need the same form are reported together.
     term_groups: dict[str, list[ContractTerm]] = defaultdict(list)
     for term in get_contract_terms(forms[0].purpose):
@@ -194,7 +196,7 @@ def _find_unstated_terms(
         message = (
             f"The form can’t state {' or '.join(term.label for term in terms)}. "
             f"That needs {missing_forms.get(terms[0].key, 'an addendum')}. "
-            "Ask an admin for it, or change the terms."
+            f"{remedies.get(terms[0].key, DEFAULT_REMEDY)}"
         )
         yield FormProblem(ProblemCode.MISSING_FORM, terms[0].value_names[0], message)
 

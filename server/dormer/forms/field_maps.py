@@ -68,6 +68,8 @@ class FieldMap:
     stated_terms: dict[str, list[str]] = field(default_factory=dict)
     # The form that states a term that this one cannot, by term key.
     missing_forms: dict[str, str] = field(default_factory=dict)
+    # Replaces the general advice that ends the message about a missing form, by term key.
+    remedies: dict[str, str] = field(default_factory=dict)
     checks: list[MapCheck] = field(default_factory=list)
     deadlines: list[MapDeadline] = field(default_factory=list)
     counting: CountingQuestions | None = None

@@ -66,7 +66,7 @@ def test_map_tests_only_known_options(edition):
 def test_map_refers_only_to_known_terms(edition):
     term_keys = {term.key for term in get_contract_terms(edition.purpose)}
 
-    assert {*edition.stated_terms, *edition.missing_forms} - term_keys == set()
+    assert {*edition.stated_terms, *edition.missing_forms, *edition.remedies} - term_keys == set()
 
 
 def test_every_deadline_depends_on_an_answer():

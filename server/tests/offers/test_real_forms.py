@@ -30,6 +30,7 @@ from tests.offers.requests import (
     read_json,
     send_offer,
 )
+from tests.signatures.signing import build_typed_signature, request_required_signatures
 
 pytestmark = pytest.mark.samples
 
@@ -207,6 +208,23 @@ def read_packet(client, open_draft, tmp_path):
     return read
 
 
+@pytest.fixture
+def read_signed_packet(client, open_draft, tmp_path):
+    """Everyone signs with their name and initials."""
+
+    def read(terms):
+        version = generate_version(client, open_draft(terms))
+        for signer in read_json(request_required_signatures(client, "offer", version["id"]))["signers"]:
+            initials = "".join(word[0] for word in signer["name"].split())
+            signature = build_typed_signature(signer["name"], initials)
+            read_json(client.post(f"/signers/{signer['id']}/signature", json=signature))
+        content = download_packet(client, version)
+        (tmp_path / "packet.pdf").write_bytes(content)
+        return read_pages(content)
+
+    return read
+
+
 def find_missing(text, expected_phrases):
     return [phrase for phrase in expected_phrases if phrase not in text]
 
@@ -289,6 +307,15 @@ def test_colorado_contract_has_each_term_beside_its_wording(colorado_form, read_
     ]
 
     assert find_missing(read_packet(COLORADO_TERMS), expected_phrases) == []
+
+
+def test_colorado_contract_is_signed_on_its_lines(colorado_form, read_signed_packet):
+    expected_phrases = [
+        "«Linh Nguyễn» «01/11/2027» «Sean O'Connor» «01/11/2027» Buyer’s Signature Date Buyer’s Signature",
+        "«FA1001» «Avery Stone» «01/11/2027» Broker’s Signature Date",
+    ]
+
+    assert find_missing(" ".join(read_signed_packet(COLORADO_TERMS)), expected_phrases) == []
 
 
 def test_colorado_waiver_is_written_as_not_applicable(colorado_form, read_packet):
@@ -392,6 +419,22 @@ def test_texas_packet_has_each_term_beside_its_wording(texas_forms, read_packet)
     assert find_missing(read_packet(TEXAS_TERMS), expected_phrases) == []
 
 
+def test_texas_packet_is_signed_and_initialed_on_its_lines(texas_forms, read_signed_packet):
+    expected_page_numbers = {
+        "identification by Buyer «LN» «SO» and Seller": [2, 3, 4, 5, 6, 7, 8, 9, 10, 16],
+        "«Linh Nguyễn» Buyer Seller «Sean O'Connor» Buyer Seller": [11, 15, 17],
+        "«Linh Nguyễn» «01/11/2027» Buyer Date Seller Date «Sean O'Connor» «01/11/2027» Buyer Date": [14],
+        "«Avery Stone» «01/11/2027» Buyer’s Broker Date": [14],
+    }
+
+    pages = read_signed_packet(TEXAS_TERMS)
+
+    assert {
+        phrase: [page_number for page_number, text in enumerate(pages, 1) if phrase in text]
+        for phrase in expected_page_numbers
+    } == expected_page_numbers
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_phrase"),
     [
@@ -449,6 +492,14 @@ def test_texas_sale_of_home_names_its_addendum(texas_forms, open_draft):
     (message,) = list_error_messages(open_draft(TEXAS_TERMS, has_home_to_sell=True))
 
     assert "That needs the Addendum for Sale of Other Property by Buyer." in message
+
+
+def test_texas_inclusions_say_how_to_proceed(texas_forms, open_draft):
+    draft = open_draft(TEXAS_TERMS, property=replace(TEXAS_TERMS.property, inclusions="Dishwasher"))
+
+    (finding,) = [finding for finding in draft["findings"] if finding["severity"] == "error"]
+    assert finding["field"] == "property.inclusions"
+    assert find_missing(finding["message"], ["Non-Realty Items Addendum", "clear Included"]) == []
 
 
 def test_texas_contract_is_not_used_for_a_condominium(texas_forms, open_draft):
