@@ -8,6 +8,7 @@ from dev.seed.company_documents import seed_company_documents
 from dev.seed.context import SeedContext
 from dev.seed.contracts import seed_contracts
 from dev.seed.deadlines import seed_deadlines
+from dev.seed.dnc import seed_dnc
 from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
 from dev.seed.members import seed_member_changes
@@ -30,6 +31,7 @@ def add_sample_data(context: SeedContext) -> None:
     seed_buyer_agreements(context)
     seed_offers(context)
     seed_contracts(context)
+    seed_dnc(context)
     seed_notifications(context)
     seed_showings(context)
     seed_commissions(context)

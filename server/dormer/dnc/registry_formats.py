@@ -22,7 +22,7 @@ IGNORED_BYTES = b"\"' \x1a"
 MAX_HEADING_COUNT = 20
 
 # A spreadsheet drops leading zeros and can add empty columns or a thousands separator.
-LOOSE_LINE = re.compile(rb",*([2-9]\d\d),(\d{1,7}|\d{3}-\d{4}|\d,\d{3},\d{3})(?:\.0+)?,*")
+LOOSE_LINE = re.compile(rb",*([2-9]\d\d)(?:\.0+)?,+(\d{1,7}|\d{3}-\d{4}|\d,\d{3},\d{3})(?:\.0+)?,*")
 CHANGE_LINE = re.compile(rb"\d{3},?\d{7},(?:.*,)?[AD],*", re.IGNORECASE)
 LOCAL_NUMBER = re.compile(rb"\d{7}")
 XML_ROOT = re.compile(r"<list\b")
@@ -47,7 +47,10 @@ def parse_text_chunks(chunks: Iterator[str]) -> Iterator[NumberBatch]:
     has_numbers = False
     line_offset = 0
     for chunk in chunks:
-        content = chunk.encode("ascii", "ignore").translate(DELIMITER_TABLE, IGNORED_BYTES)
+        # Concatenated files can each start with a byte order mark.
+        content = (
+            chunk.replace("\ufeff", "").encode("ascii", "replace").translate(DELIMITER_TABLE, IGNORED_BYTES)
+        )
         # The padding gives the last line a terminator and a full-width window.
         characters = np.frombuffer(content + b"\n" + b"\0" * LINE_LENGTH, np.uint8)
         line_ends = np.flatnonzero(characters == ord("\n"))

@@ -58,7 +58,7 @@ def test_sample_variant_lists_the_even_numbers(samples_directory, file_name, var
 
 
 def test_file_saved_by_a_spreadsheet_reads_like_the_clean_file():
-    assert read_numbers(b'703;80001;\n;;\n"703";"5550100"\n571\t555-0102\n') == EXPECTED_NUMBERS
+    assert read_numbers(b'703.0;;80001.0;\n;;\n"703";"5550100"\n571\t555-0102\n') == EXPECTED_NUMBERS
 
 
 def test_concatenated_files_may_repeat_their_header():
@@ -88,6 +88,7 @@ def test_numbers_survive_any_chunk_boundary(numbers):
         (create_zip({"list.txt": TEXT})[:-30], "cut off"),
         (create_zip({"list.txt": b"703,5550100\n" * 100_000}), "expands far more"),
         (TEXT + b"703,555O100\n", "Line 4 "),
+        (TEXT + b"703,555\xff100\n", "Line 4 "),
         (b"7035550100\n", "Line 1 "),
         (XML.replace(b"5550100", b"55501"), "isn’t laid out"),
         (XML.replace(b"</ac>", b"</ca>"), "damaged near line 5"),

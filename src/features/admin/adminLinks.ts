@@ -9,6 +9,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileStack from 'lucide-react-native/icons/file-stack';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
@@ -61,6 +62,14 @@ export const ADMIN_LINKS: AdminLink[] = [
     icon: BadgeCheck,
     path: '/admin/licenses',
     roles: ['admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Do Not Call lists',
+    description: 'National data, your own list and check history',
+    icon: PhoneOff,
+    path: '/admin/dnc',
+    roles: ['staff', 'admin'],
   },
   {
     section: 'Brokerage',

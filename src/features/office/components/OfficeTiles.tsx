@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Files from 'lucide-react-native/icons/files';
 import Link from 'lucide-react-native/icons/link';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { GridTile, TileGrid } from '@/components/ui';
@@ -9,6 +10,12 @@ export function OfficeTiles() {
   const { features } = useCurrentUser().brokerage;
   return (
     <TileGrid>
+      <GridTile
+        icon={PhoneOff}
+        title="Do Not Call"
+        subtitle="Check before you call"
+        onPress={() => router.push('/dnc')}
+      />
       <GridTile
         icon={Files}
         title="Documents"

@@ -7,12 +7,14 @@ import { Linking } from 'react-native';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { Icon, ListGroup, ListRow, Screen, Section, TabHeader } from '@/components/ui';
+import { NationalListRow, useNationalListAlert } from '@/features/dnc';
 import { formatPhone } from '@/lib/phone';
 
 import { OfficeTiles } from '../components/OfficeTiles';
 
 export function OfficeScreen() {
   const { brokerage, office, role } = useCurrentUser();
+  const nationalListAlert = useNationalListAlert();
   return (
     <Screen header={<TabHeader overline={office.name} title="Office" />}>
       <OfficeTiles />
@@ -32,6 +34,7 @@ export function OfficeScreen() {
               onPress={() => router.push('/admin')}
             />
           )}
+          {nationalListAlert && <NationalListRow {...nationalListAlert} />}
         </ListGroup>
       </Section>
       <ListGroup>

@@ -1,0 +1,1 @@
+export { InquiryHistoryScreen as default } from '@/features/dnc';

@@ -1,0 +1,1 @@
+export { NationalListScreen as default } from '@/features/dnc';

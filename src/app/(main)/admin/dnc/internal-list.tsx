@@ -1,0 +1,1 @@
+export { InternalListScreen as default } from '@/features/dnc';

@@ -1,0 +1,1 @@
+export { OwnHistoryScreen as default } from '@/features/dnc';
