@@ -17,6 +17,7 @@ const DATE_PATTERNS = {
   weekdayLong: 'EEEE, MMMM d',
   weekday: 'EEEE',
   month: 'MMM',
+  monthYear: 'MMMM yyyy',
   day: 'd',
 };
 const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';

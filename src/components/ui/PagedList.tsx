@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   skeleton?: ReactNode;
   offlineMessage?: string;
+  /** Replaces the refetch that a pull starts. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A recycling list with every state, pull to refresh and paging. Put it in a `Screen` with `scrolls={false}`. */
@@ -32,7 +34,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(props.onRefresh ?? query.refetch);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

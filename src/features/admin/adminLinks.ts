@@ -2,6 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Database from 'lucide-react-native/icons/database';
@@ -16,7 +17,7 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import type { CurrentUserRole } from '@/api/generated/api.schemas';
+import type { CurrentUserRole, Features } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
 
 export const ADMIN_SECTIONS = ['Brokerage', 'Offers', 'Transactions', 'Security'] as const;
@@ -28,6 +29,8 @@ export interface AdminLink {
   icon: IconComponent;
   path: string;
   roles: CurrentUserRole[];
+  /** The row is hidden while this feature is off. */
+  feature?: keyof Features;
 }
 
 export const ADMIN_LINKS: AdminLink[] = [
@@ -78,6 +81,15 @@ export const ADMIN_LINKS: AdminLink[] = [
     icon: ToggleRight,
     path: '/admin/features',
     roles: ['staff', 'admin'],
+  },
+  {
+    section: 'Brokerage',
+    title: 'Accounting',
+    description: 'Where commissions come from',
+    icon: Calculator,
+    path: '/admin/accounting',
+    roles: ['admin'],
+    feature: 'commissions',
   },
   {
     section: 'Brokerage',

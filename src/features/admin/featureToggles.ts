@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Link from 'lucide-react-native/icons/link';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Features } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
@@ -13,6 +14,12 @@ interface FeatureToggle {
 
 /** One row for each feature that a brokerage can turn off. */
 export const FEATURE_TOGGLES: FeatureToggle[] = [
+  {
+    feature: 'commissions',
+    title: 'Commissions',
+    description: 'Pending and closed figures from accounting',
+    icon: Wallet,
+  },
   {
     feature: 'emergencyContacts',
     title: 'Emergency contacts',

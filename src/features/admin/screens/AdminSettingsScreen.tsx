@@ -8,7 +8,9 @@ import { SetupChecklist } from '../components/SetupChecklist';
 
 export function AdminSettingsScreen() {
   const user = useCurrentUser();
-  const allowedLinks = ADMIN_LINKS.filter((link) => link.roles.includes(user.role));
+  const allowedLinks = ADMIN_LINKS.filter(
+    ({ roles, feature }) => roles.includes(user.role) && (!feature || user.brokerage.features[feature]),
+  );
   const sections = ADMIN_SECTIONS.map((title) => ({
     title,
     links: allowedLinks.filter((link) => link.section === title),

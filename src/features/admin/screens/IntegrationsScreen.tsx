@@ -30,7 +30,7 @@ import { useIntegrationReportsQuery } from '../hooks/adminQueries';
 /** A service without a `path` is set up by the server's operator. */
 const SERVICES: Record<IntegrationReportKind, { icon: IconComponent; path?: string }> = {
   mls: { icon: Database, path: '/admin/mls' },
-  accounting: { icon: Wallet },
+  accounting: { icon: Wallet, path: '/admin/accounting' },
   sso: { icon: KeyRound, path: '/admin/sso' },
   email: { icon: Mail },
   sms: { icon: MessageSquare },

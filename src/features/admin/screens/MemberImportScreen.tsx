@@ -19,22 +19,13 @@ import {
   StackHeader,
   ValueRow,
 } from '@/components/ui';
-import { getDevice } from '@/device';
+import { pickSpreadsheet } from '@/device/pickSpreadsheet';
 import { useFreshSignIn } from '@/features/auth';
 import { formatCount } from '@/lib/text';
 
 import { ImportPreview } from '../components/ImportPreview';
 import { useRefetchAll } from '../hooks/adminQueries';
 
-// Android reports CSV files under several types.
-const SPREADSHEET_MIME_TYPES = [
-  'text/csv',
-  'text/comma-separated-values',
-  'text/tab-separated-values',
-  'text/plain',
-  'application/vnd.ms-excel',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-];
 const INVITATION_TIMEOUT_MS = 120_000;
 
 export function MemberImportScreen() {
@@ -46,11 +37,7 @@ export function MemberImportScreen() {
 
   const reading = useMutation({
     async mutationFn() {
-      const result = await getDevice().files.pickDocuments({
-        mimeTypes: SPREADSHEET_MIME_TYPES,
-        multiple: false,
-      });
-      const file = result.status === 'picked' ? result.files[0] : undefined;
+      const file = await pickSpreadsheet();
       if (!file) return;
       const preview = await uploadFiles<MemberImportPreview>({
         path: '/admin/member-imports/preview',

@@ -3,6 +3,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { useCurrentUser } from '@/api/currentUser';
 import type { Deadline, Home } from '@/api/generated/api.schemas';
 import {
   Button,
@@ -90,13 +91,17 @@ interface DashboardProps {
 }
 
 function Dashboard({ home, deadlines, unsentTransactionCount, now }: DashboardProps) {
+  const { features } = useCurrentUser().brokerage;
+  const pendingCents = features.commissions ? home.pendingCommissionCents : null;
   const activeCount = home.activeTransactionCount + unsentTransactionCount;
   return (
     <>
       <SummaryCard label="Today" sentence={describeToday(deadlines, home.hasMoreDueDeadlines, now)}>
         <FigureTiles
           figures={[
-            { value: formatCents(home.underContractCents), label: 'Under contract' },
+            pendingCents === null
+              ? { value: formatCents(home.underContractCents), label: 'Under contract' }
+              : { value: formatCents(pendingCents), label: 'Pending commission' },
             {
               value: String(activeCount),
               label: activeCount === 1 ? 'Active transaction' : 'Active transactions',

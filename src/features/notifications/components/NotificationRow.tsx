@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -22,6 +23,7 @@ const KIND_ICONS: Partial<Record<InboxNotification['kind'], IconComponent>> = {
   signature_update: Signature,
   showing_request: KeyRound,
   showing_update: KeyRound,
+  referral: Handshake,
   delivery_failure: MailWarning,
 };
 

@@ -5,11 +5,15 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 
 import { useCurrentUser } from '@/api/currentUser';
 import { GridTile, TileGrid } from '@/components/ui';
+import { CommissionsTile } from '@/features/commissions';
+import { RosterTile } from '@/features/roster';
 
 export function OfficeTiles() {
   const { features } = useCurrentUser().brokerage;
   return (
     <TileGrid>
+      {features.commissions && <CommissionsTile />}
+      <RosterTile />
       <GridTile
         icon={PhoneOff}
         title="Do Not Call"

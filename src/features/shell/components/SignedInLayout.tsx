@@ -6,8 +6,10 @@ import { useLoginStore } from '@/api/login';
 import { useSocketConnection, useSocketInvalidation } from '@/api/socket';
 import { DetailSkeleton, QueryFallback, Screen } from '@/components/ui';
 import { InactiveSubscriptionScreen } from '@/features/auth';
+import { useCommissionSync } from '@/features/commissions';
 import { useDeadlineSync } from '@/features/deadlines';
 import { useOfferSync } from '@/features/offers';
+import { useEmergencyContactSync } from '@/features/roster';
 import { useShowingSync } from '@/features/showings';
 import { useOfflineTransactions } from '@/features/transactions';
 import { MutationQueueProvider } from '@/offline/MutationQueueProvider';
@@ -46,6 +48,8 @@ function SignedInStack() {
   useSocketInvalidation('member:changed', currentUserQueryOptions.queryKey);
   useDeadlineSync();
   useOfferSync();
+  useCommissionSync();
+  useEmergencyContactSync();
   useShowingSync();
   useOfflineTransactions();
   return (

@@ -20,6 +20,8 @@ import { useTransactionList } from '../hooks/useTransactionList';
 const MIN_SEARCHABLE_COUNT = 6;
 
 interface TransactionPickerProps {
+  /** Lets an admin choose among another member's transactions. */
+  ownerId?: string;
   status?: TransactionOverviewStatus;
   side?: TransactionOverview['side'];
   emptyMessage: string;
@@ -27,13 +29,13 @@ interface TransactionPickerProps {
 }
 
 /** The member's own transactions to choose from. It does not scroll, so it fits in a `Screen` or `Sheet`. */
-export function TransactionPicker({ status, side, emptyMessage, onSelect }: TransactionPickerProps) {
+export function TransactionPicker({ ownerId, status, side, emptyMessage, onSelect }: TransactionPickerProps) {
   const user = useCurrentUser();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const { query, transactions } = useTransactionList({
     status,
-    ownerId: user.id,
+    ownerId: ownerId ?? user.id,
     search: debouncedSearch || undefined,
   });
   const choices = transactions?.filter((transaction) => (side ?? transaction.side) === transaction.side);

@@ -1,0 +1,1 @@
+export { RosterProfileScreen as default } from '@/features/roster';
