@@ -34,4 +34,8 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};

@@ -69,5 +69,5 @@ it('restores a switch whose change was not saved', async () => {
   fireEvent(await screen.findByLabelText('Require HOA documents'), 'valueChange', false);
 
   await waitFor(() => expect(toast.error).toHaveBeenCalled());
-  expect(screen.getByLabelText('Require HOA documents')).toHaveProp('value', true);
+  expect(screen.getByLabelText('Require HOA documents')).toBeChecked();
 });
