@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { useCurrentUser } from '@/api/currentUser';
@@ -22,11 +22,14 @@ import { getResultDisplay } from '../dncText';
 import { useOwnInquiriesQuery, useRefetchDnc } from '../hooks/dncQueries';
 
 const RECENT_CHECK_COUNT = 5;
+// On a narrower screen, a whole number does not fit the large input.
+const MIN_LARGE_INPUT_WIDTH = 385;
 const checkSchema = z.object({ phone: dncPhoneSchema });
 
 export function CheckScreen() {
   const { role } = useCurrentUser();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
   const inquiriesQuery = useOwnInquiriesQuery();
   const refetchDnc = useRefetchDnc();
   const [lastCheck, setLastCheck] = useState<{ phoneText: string; check: DncCheck } | null>(null);
@@ -82,7 +85,7 @@ export function CheckScreen() {
       }
     >
       <DncPhoneField
-        isLarge
+        isLarge={width / fontScale >= MIN_LARGE_INPUT_WIDTH}
         control={form.control}
         name="phone"
         label="Phone number"
