@@ -12,6 +12,7 @@ from dev.seed.dnc import seed_dnc
 from dev.seed.documents import seed_documents
 from dev.seed.forms import seed_forms
 from dev.seed.members import seed_member_changes
+from dev.seed.messages import seed_messages
 from dev.seed.notifications import seed_notifications
 from dev.seed.offers import seed_offers
 from dev.seed.resources import seed_resources
@@ -19,6 +20,7 @@ from dev.seed.roster import seed_referrals
 from dev.seed.showings import seed_showings
 from dev.seed.sso import seed_sso
 from dev.seed.transactions import seed_transactions
+from dev.seed.vendors import seed_vendors
 from dormer.sso.models import SsoProtocol
 
 
@@ -33,11 +35,13 @@ def add_sample_data(context: SeedContext) -> None:
     seed_contracts(context)
     seed_dnc(context)
     seed_notifications(context)
+    seed_vendors(context)
     seed_showings(context)
     seed_commissions(context)
     seed_referrals(context)
     seed_company_documents(context)
     seed_resources(context)
+    seed_messages(context)
 
 
 def seed_development_data() -> None:

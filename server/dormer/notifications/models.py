@@ -64,8 +64,9 @@ class OutboxMessage(TenantRecord):
     channel: Mapped[OutboxChannel]
     status: Mapped[OutboxStatus] = mapped_column(default=OutboxStatus.QUEUED)
     # An email address or an E.164 number.
-    recipient: Mapped[str]
+    recipient: Mapped[str] = mapped_column(index=True)
     # Can hold a secret link, so it is encrypted, and erased once the message is sent or cancelled.
+    # A client message has none until it is due, and the outbox leaves it alone until then.
     encrypted_payload: Mapped[str | None]
     due_at: Mapped[datetime]
     sent_at: Mapped[datetime | None]

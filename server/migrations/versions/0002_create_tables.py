@@ -141,6 +141,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_domains_brokerage_id"), "email_domains", ["brokerage_id"], unique=False)
     op.create_table(
+        "email_subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("unsubscribed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_email_subscriptions_brokerage_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_subscriptions")),
+        sa.UniqueConstraint("brokerage_id", "email", name=op.f("uq_email_subscriptions_brokerage_id_email")),
+    )
+    op.create_table(
         "folders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1163,6 +1177,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_referrals_recipient_id"), "referrals", ["recipient_id"], unique=False)
     op.create_index(op.f("ix_referrals_sender_id"), "referrals", ["sender_id"], unique=False)
     op.create_table(
+        "review_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_review_links_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_review_links_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review_links")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_review_links_user_id")),
+    )
+    op.create_table(
         "showing_pauses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1340,6 +1369,50 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "vendors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "inspection",
+                "lending",
+                "title",
+                "insurance",
+                "legal",
+                "photography",
+                "staging",
+                "moving",
+                "cleaning",
+                "repairs",
+                "plumbing",
+                "electrical",
+                "hvac",
+                "roofing",
+                "landscaping",
+                "other",
+                name="vendortrade",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brokerage_id"], ["brokerages.id"], name=op.f("fk_vendors_brokerage_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_vendors_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vendors")),
+    )
+    op.create_index(
+        op.f("ix_vendors_brokerage_id_category"), "vendors", ["brokerage_id", "category"], unique=False
     )
     op.create_table(
         "amendments",
@@ -1567,6 +1640,35 @@ def upgrade() -> None:
         op.f("ix_deadlines_transaction_id_due_at"), "deadlines", ["transaction_id", "due_at"], unique=False
     )
     op.create_table(
+        "logged_showings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("shown_on", sa.Date(), nullable=False),
+        sa.Column("shown_by", sa.Text(), nullable=True),
+        sa.Column("feedback", sa.Text(), nullable=True),
+        sa.Column(
+            "client_interest",
+            sa.Enum("high", "medium", "low", name="clientinterest", native_enum=False, length=60),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_logged_showings_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_logged_showings_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logged_showings")),
+    )
+    op.create_index(
+        op.f("ix_logged_showings_transaction_id"), "logged_showings", ["transaction_id"], unique=False
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brokerage_id", sa.Uuid(), nullable=False),
@@ -1702,6 +1804,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
+    op.create_index(op.f("ix_outbox_messages_recipient"), "outbox_messages", ["recipient"], unique=False)
     op.create_index(
         op.f("ix_outbox_messages_status_due_at"), "outbox_messages", ["status", "due_at"], unique=False
     )
@@ -2069,6 +2172,106 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_utilities")),
     )
     op.create_index(op.f("ix_utilities_transaction_id"), "utilities", ["transaction_id"], unique=False)
+    op.create_table(
+        "vendor_reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_vendor_reviews_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_vendor_reviews_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_vendor_reviews_user_id")),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_vendor_reviews_vendor_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vendor_reviews")),
+        sa.UniqueConstraint("vendor_id", "user_id", name=op.f("uq_vendor_reviews_vendor_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_vendor_reviews_vendor_id_updated_at_id"),
+        "vendor_reviews",
+        ["vendor_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "client_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brokerage_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("outbox_message_id", sa.Uuid(), nullable=False),
+        sa.Column("party_id", sa.Uuid(), nullable=True),
+        sa.Column("party_name", sa.Text(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "activity_report",
+                "vendor_list",
+                "reminder",
+                "review_request",
+                name="messagekind",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "block_reason",
+            sa.Enum(
+                "no_email",
+                "no_phone",
+                "unsubscribed",
+                "internal_dnc",
+                "national_dnc",
+                "sms_unavailable",
+                "contact_removed",
+                "sender_inactive",
+                "vendors_unavailable",
+                name="blockreason",
+                native_enum=False,
+                length=60,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brokerage_id"], ["brokerages.id"], name=op.f("fk_client_messages_brokerage_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["outbox_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_client_messages_outbox_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["party_id"], ["parties.id"], name=op.f("fk_client_messages_party_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_client_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_client_messages_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_messages")),
+        sa.UniqueConstraint("outbox_message_id", name=op.f("uq_client_messages_outbox_message_id")),
+    )
+    op.create_index(op.f("ix_client_messages_party_id"), "client_messages", ["party_id"], unique=False)
+    op.create_index(
+        op.f("ix_client_messages_transaction_id_created_at_id"),
+        "client_messages",
+        ["transaction_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "comparison_exports",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,6 +1,7 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Link from 'lucide-react-native/icons/link';
 import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { Features } from '@/api/generated/api.schemas';
 import type { IconComponent } from '@/components/ui';
@@ -27,4 +28,10 @@ export const FEATURE_TOGGLES: FeatureToggle[] = [
     icon: HeartPulse,
   },
   { feature: 'resources', title: 'Resources', description: 'Links to approved sites and apps', icon: Link },
+  {
+    feature: 'vendors',
+    title: 'Vendors',
+    description: 'Rate vendors and share them with clients',
+    icon: Wrench,
+  },
 ];

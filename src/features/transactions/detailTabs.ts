@@ -5,6 +5,7 @@ import { AmendContractButton, ContractTab } from '@/features/amendments';
 import { AddContactButton, ContactsTab } from '@/features/contacts';
 import { AddDeadlineButton, DeadlinesTab } from '@/features/deadlines';
 import { AddDocumentButton, DocumentsTab } from '@/features/documents';
+import { LogShowingButton, MessagesTab, NewMessageButton, ShowingLogTab } from '@/features/messages';
 import { ReceivedOffersTab, RecordOfferButton } from '@/features/received-offers';
 import { AddChecklistItemButton, TimeOfSaleTab } from '@/features/time-of-sale';
 import { AddUtilityButton, UtilitiesTab } from '@/features/utilities';
@@ -57,6 +58,14 @@ export const DETAIL_TABS: DetailTab[] = [
   },
   { value: 'contacts', label: 'Contacts', Content: ContactsTab, Footer: AddContactButton },
   { value: 'documents', label: 'Documents', Content: DocumentsTab, Footer: AddDocumentButton },
+  { value: 'messages', label: 'Messages', Content: MessagesTab, Footer: NewMessageButton },
+  {
+    value: 'showings',
+    label: 'Showings',
+    Content: ShowingLogTab,
+    Footer: LogShowingButton,
+    isVisible: ({ side }) => side === 'seller',
+  },
   { value: 'utilities', label: 'Utilities', Content: UtilitiesTab, Footer: AddUtilityButton },
   { value: 'time-of-sale', label: 'Time of sale', Content: TimeOfSaleTab, Footer: AddChecklistItemButton },
   { value: 'details', label: 'Details', Content: DetailsTab, Footer: EditDetailsButton, isQueued: true },

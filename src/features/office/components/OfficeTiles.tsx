@@ -7,19 +7,21 @@ import { useCurrentUser } from '@/api/currentUser';
 import { GridTile, TileGrid } from '@/components/ui';
 import { CommissionsTile } from '@/features/commissions';
 import { RosterTile } from '@/features/roster';
+import { VendorsTile } from '@/features/vendors';
 
 export function OfficeTiles() {
   const { features } = useCurrentUser().brokerage;
   return (
     <TileGrid>
       {features.commissions && <CommissionsTile />}
-      <RosterTile />
       <GridTile
         icon={PhoneOff}
         title="Do Not Call"
         subtitle="Check before you call"
         onPress={() => router.push('/dnc')}
       />
+      <RosterTile />
+      {features.vendors && <VendorsTile />}
       <GridTile
         icon={Files}
         title="Documents"

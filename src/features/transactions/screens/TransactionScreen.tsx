@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import type { TransactionOverview } from '@/api/generated/api.schemas';
 import { EmptyState, IconButton, Screen, StackHeader, TabStrip } from '@/components/ui';
+import { ReviewPrompt } from '@/features/messages';
 import { TransactionOffersSection } from '@/features/offers';
 import { SyncFailureNotice } from '@/features/sync';
 import { useIsUnsentRecord } from '@/offline/useMutationQueue';
@@ -55,6 +56,7 @@ function TransactionDetail({ transaction }: { transaction: TransactionOverview }
       {transaction.side === 'buyer' && transaction.status === 'listing' && !isUnsent && (
         <TransactionOffersSection canWriteOffer transactionId={transaction.id} />
       )}
+      {transaction.status === 'closed' && <ReviewPrompt transaction={transaction} />}
       <TabStrip tabs={tabs} value={value} onChange={(tab) => router.setParams({ tab })} />
       {isTabAvailable ? (
         <Content transaction={transaction} />

@@ -1,0 +1,1 @@
+export { ComposeMessageScreen as default } from '@/features/messages';
