@@ -135,9 +135,17 @@ def _rename_corrected_parties(offer: Offer, transaction: Transaction, actor: Use
         for synced_name, party in zip(offer.synced_party_names.get(role, []), parties, strict=False):
             contact = contacts.get((role, synced_name))
             if contact and synced_name not in names and (role, party.name) not in contacts:
-                update_party(
-                    contact, actor, replace(_build_party_input(role, party), company=contact.company)
-                )
+                update_party(contact, actor, _build_renamed_input(contact, party))
+
+
+def _build_renamed_input(contact: Party, party: OfferParty) -> PartyInput:
+    """Keep the details that the offer lacks, unless a wholly different name means another person."""
+    party_input = replace(_build_party_input(contact.role, party), company=contact.company)
+    if set(contact.name.casefold().split()).isdisjoint(party.name.casefold().split()):
+        return party_input
+    return replace(
+        party_input, email=party_input.email or contact.email, phone=party_input.phone or contact.phone
+    )
 
 
 @party_renamed.connect

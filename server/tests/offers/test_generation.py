@@ -296,6 +296,19 @@ def test_name_corrected_in_the_offer_is_corrected_in_the_contacts(client):
     assert list_party_names(client, draft, "buyer") == ["Jordan Reyes"]
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_email"), [("Jordan Reyes", "jr@mail.example"), ("Mei Tanaka", None)]
+)
+def test_renamed_contact_keeps_its_email_only_if_it_is_the_same_person(client, name, expected_email):
+    draft = write_draft(client, buyers=[{"name": "Jordon Reyes", "email": "jr@mail.example"}])
+    generate_version(client, draft)
+
+    generate_version(client, save_draft(client, draft, buyers=[{"name": name}]))
+
+    parties = client.get(f"/transactions/{get_offer(client, draft)['transactionId']}/parties").json["items"]
+    assert [party["email"] for party in parties if party["role"] == "buyer"] == [expected_email]
+
+
 def test_name_corrected_in_the_contacts_is_corrected_in_the_draft(client):
     draft = write_draft(client, buyers=[{"name": "Jordon Reyes"}])
     generate_version(client, draft)

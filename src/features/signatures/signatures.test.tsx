@@ -52,7 +52,7 @@ describe('SignatureCard', () => {
     fireEvent.changeText(screen.getByLabelText('Email'), 'linh.nguyen@example.com');
     await pressButton('Send link');
 
-    await waitFor(() => expect(screen.queryByLabelText('Email')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Email')).not.toBeOnTheScreen());
     expect(requests[0]?.body).toEqual({ email: 'linh.nguyen@example.com' });
   });
 
