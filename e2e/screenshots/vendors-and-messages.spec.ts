@@ -59,9 +59,9 @@ test('client messages', async ({ page }) => {
 
   await page.setViewportSize({ width: 320, height: 640 });
   await openTransaction(page, agent, '52 Garden Terrace');
-  await getButton(page, 'Ask for a review').waitFor();
+  await getButton(page, /^Ask for a review/).waitFor();
   await captureScreen(page, 'messages/review-prompt-narrow');
-  await getButton(page, 'Ask for a review').click();
+  await getButton(page, /^Ask for a review/).click();
   await page.getByRole('radio', { name: 'Text' }).click();
   await getInput(page, 'Your review link').fill('reviews.example/maya');
   await getButton(page, 'Preview').click();

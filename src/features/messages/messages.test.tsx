@@ -17,6 +17,10 @@ const PREVIEW = {
   isImmediate: true,
 };
 
+beforeEach(() => {
+  mockResponse('get', '/me', { ...buildCurrentUser() });
+});
+
 function renderComposer(smsBlockExplanation: string | null) {
   const party = { id: 'party-1', role: 'buyer', name: 'Ellen', email: null, phone: '+16125550100' };
   mockResponse('get', '/transactions/transaction-1/parties', { items: [party], nextCursor: null });

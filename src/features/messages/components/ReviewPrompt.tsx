@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 
 import type { TransactionOverview } from '@/api/generated/api.schemas';
-import { Banner } from '@/components/ui';
+import { IconTile, ListGroup, ListRow } from '@/components/ui';
 
 import { useMessagesQuery } from '../hooks/messageQueries';
 import { openMessageComposer } from '../navigation';
@@ -11,15 +11,13 @@ export function ReviewPrompt({ transaction }: { transaction: TransactionOverview
   const requests = useMessagesQuery(transaction.id, 'review_request').data;
   if (!requests || requests.some(({ status }) => status === 'queued' || status === 'sent')) return null;
   return (
-    <Banner
-      tone="accent"
-      icon={Star}
-      title="How did it go?"
-      message="Send your client a thank-you with your review link."
-      action={{
-        label: 'Ask for a review',
-        onPress: () => openMessageComposer(transaction, 'review_request'),
-      }}
-    />
+    <ListGroup>
+      <ListRow
+        title="Ask for a review"
+        subtitle="Send a thank-you with your link"
+        leading={<IconTile icon={Star} />}
+        onPress={() => openMessageComposer(transaction, 'review_request')}
+      />
+    </ListGroup>
   );
 }
