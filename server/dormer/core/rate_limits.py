@@ -21,10 +21,10 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_key_prefix}:limits",
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
-        RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
         # While Redis is down, each process counts for itself.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )

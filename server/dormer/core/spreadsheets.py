@@ -16,7 +16,7 @@ MAX_UNCOMPRESSED_BYTES = 20 * 1024 * 1024
 MAX_ROW_COUNT = 10_000
 MAX_COLUMN_COUNT = 100
 MAX_SHEET_COUNT = 10
-# What Excel, Numbers and Google Sheets write in the US.
+# What Excel, Numbers and Google Sheets write in the US, the strictest first.
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ",;\t|"
 UNREADABLE_MESSAGE = "That file can’t be read. Save it as CSV or as an Excel workbook (.xlsx)."
@@ -36,7 +36,9 @@ def read_tables(content: bytes) -> Iterator[Table]:
     if zipfile.is_zipfile(io.BytesIO(content)):
         yield from _read_workbook(content)
         return
-    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1.0).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1.0)
+    # The library's own ranking can put Windows-1252 ahead of valid UTF-8.
+    match = min(matches, key=lambda match: CSV_ENCODINGS.index(match.encoding), default=None)
     if match is None:
         raise SpreadsheetError(UNREADABLE_MESSAGE)
     for delimiter in CSV_DELIMITERS:
