@@ -1,8 +1,8 @@
-import { mockResponse } from '@test/api';
-import { renderScreen } from '@test/render';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CountingSettings } from '@/api/generated/api.schemas';
+import { mockResponse } from '@test/api';
+import { renderScreen } from '@test/render';
 
 import { CountingRulesScreen } from './CountingRulesScreen';
 
