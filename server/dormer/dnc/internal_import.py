@@ -4,6 +4,7 @@ import io
 import re
 import zipfile
 from dataclasses import dataclass, field
+from itertools import islice
 
 from dormer.core.audit import record_audit_event
 from dormer.core.spreadsheets import MAX_ROW_COUNT, SpreadsheetError, Table, read_tables
@@ -14,7 +15,12 @@ from dormer.files.thread_pool import run_in_thread
 from dormer.users.models import User
 
 MAX_HEADER_ROW_INDEX = 20
-PHONE_HEADING = re.compile(r"phone|mobile|\bcell\b|\btel\b|^number$", re.IGNORECASE)
+SAMPLE_CELL_COUNT = 40
+# A table that reaches `MAX_ROW_COUNT` counts as truncated unless this many final rows are blank.
+TRAILING_BLANK_ROW_COUNT = 10
+PHONE_HEADING = re.compile(
+    r"phone|mobile|\bcell\b|\btel\b|^number$|^(home|work)( ?#| number)?$", re.IGNORECASE
+)
 REASON_HEADING = re.compile(r"reason|note|comment", re.IGNORECASE)
 AREA_CODE_HEADING = re.compile(r"area.?code", re.IGNORECASE)
 # A spreadsheet shows a long number as 6.12555E+09 and saves it without its last digits.
@@ -47,7 +53,7 @@ def read_phone_sheet(content: bytes) -> PhoneSheet:
         tables = [max(tables, key=lambda table: sum(len(row) > 1 for row in table))]
     sheet = PhoneSheet()
     for table in tables:
-        if len(table) == MAX_ROW_COUNT and any(table[-1]):
+        if len(table) == MAX_ROW_COUNT and any(any(row) for row in table[-TRAILING_BLANK_ROW_COUNT:]):
             raise SpreadsheetError(f"Split the list into files of fewer than {MAX_ROW_COUNT:,} rows.")
         _read_table(table, sheet)
     if not sheet.reasons_by_phone:
@@ -95,10 +101,9 @@ def _find_columns(header: list[str], heading_pattern: re.Pattern[str]) -> list[i
 
 def _detect_phone_columns(rows: Table) -> list[int]:
     """Return the columns in which at least half of the first values are numbers."""
-    sample_rows = rows[: 2 * MAX_HEADER_ROW_INDEX]
     columns = []
-    for index in range(max(map(len, sample_rows), default=0)):
-        cells = [cell for row in sample_rows for cell in _get_cells(row, [index])]
+    for index in range(max(map(len, rows), default=0)):
+        cells = list(islice((cell for row in rows for cell in _get_cells(row, [index])), SAMPLE_CELL_COUNT))
         if cells and 2 * sum(_parse_cell(cell) is not None for cell in cells) >= len(cells):
             columns.append(index)
     return columns

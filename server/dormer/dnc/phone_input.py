@@ -14,6 +14,8 @@ from dormer.core.search import match_search_terms
 
 NANP_NUMBER = re.compile(r"\+1[2-9]\d{9}")
 REGISTRY_DELIMITER = re.compile(r"(?<=^\d{3}),")
+# `phonenumbers` converts letters to keypad digits, which would complete "555-0100 Bob" as 555-010-0262.
+WORD_AFTER_DIGIT = re.compile(r"\d[^\w-]+[A-Za-z]")
 PHONE_FRAGMENT = re.compile(r"[\W\d]*\d[\W\d]*")
 
 
@@ -23,6 +25,8 @@ def parse_us_phone_number(text: str) -> str | None:
     matches = PhoneNumberMatcher(normalized_text, "US", Leniency.POSSIBLE)
     embedded_numbers = {normalize_phone_number(match.raw_string) for match in matches} - {None}
     if len(embedded_numbers) > 1:
+        return None
+    if not embedded_numbers and WORD_AFTER_DIGIT.search(normalized_text):
         return None
     phone_e164 = embedded_numbers.pop() if embedded_numbers else normalize_phone_number(normalized_text)
     return phone_e164 if phone_e164 and NANP_NUMBER.fullmatch(phone_e164) else None

@@ -114,3 +114,10 @@ def test_history_export_over_the_limit_is_refused(staff_client, check_phone, mon
     check_phone("6125550100")
 
     assert staff_client.get("/dnc/inquiries/export").json["code"] == "export_too_large"
+
+
+@pytest.mark.parametrize("phone", ["555-0100 Bob", "555-0100 (Bob)", "612-555 cell"])
+def test_word_after_an_incomplete_number_is_not_read_as_digits(client, phone):
+    response = client.post("/dnc/checks", json={"phone": phone})
+
+    assert response.json["fields"] == {"phone": "Enter a 10-digit number"}

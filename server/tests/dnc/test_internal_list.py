@@ -112,3 +112,19 @@ def test_import_reads_every_sheet_of_a_workbook():
 )
 def test_import_refuses_a_file_with_its_cause(import_file, content, expected_message):
     assert import_file(content)["fields"]["file"].startswith(expected_message)
+
+
+def test_import_reads_home_and_work_columns():
+    sheet = read_phone_sheet(b"Name,Cell,Home,Work #\nPat,612-555-0100,612-555-0101,612-555-0102\n")
+
+    assert list(sheet.reasons_by_phone) == ["+16125550100", "+16125550101", "+16125550102"]
+
+
+def test_import_detects_a_column_whose_first_rows_are_empty():
+    sheet = read_phone_sheet(b"Pat,612-555-0100,\n" * 50 + b"Sam,612-555-0101,612-555-0102\n")
+
+    assert "+16125550102" in sheet.reasons_by_phone
+
+
+def test_import_refuses_too_many_rows_when_blank_lines_separate_them(import_file):
+    assert import_file(b"6125550100\n\n" * 6000)["fields"]["file"].startswith("Split the list")
