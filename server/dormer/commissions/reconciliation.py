@@ -46,8 +46,11 @@ def apply_rows(connection: AccountingConnection, rows: Sequence[FeedRow], *, is_
     match_transactions(brokerage_id, unlinked_commissions)
     db.session.add_all(commissions_by_external_id.values())
 
-    # Stored figures that no row confirmed must not look fresh.
-    if items or not rows:
+    # Stored figures that no row confirmed must not look fresh, and an empty feed confirms no pending one.
+    has_pending_commissions = any(
+        commission.status == CommissionStatus.PENDING for commission in commissions_by_external_id.values()
+    )
+    if items or not (rows or has_pending_commissions):
         connection.synced_at = get_now()
     connection.synced_row_count = len(items)
     connection.rejected_row_count = len(rejected_rows)
@@ -76,6 +79,7 @@ def _partition_rows(
 
 def _update_commission(commission: Commission, item: FeedItem, agent_id: UUID) -> set[UUID]:
     """Return the IDs of the agents whom the change affects: none, its agent, or also its former agent."""
+    is_closed = item.status == CommissionStatus.CLOSED
     values = {
         "agent_id": agent_id,
         "transaction_external_id": item.transaction_external_id,
@@ -83,8 +87,9 @@ def _update_commission(commission: Commission, item: FeedItem, agent_id: UUID) -
         "status": item.status,
         "gross_cents": item.gross_cents,
         "agent_net_cents": item.agent_net_cents,
-        "expected_on": item.expected_on,
-        "closed_on": item.closed_on if item.status == CommissionStatus.CLOSED else None,
+        # An export with one "Close date" column puts a pending item's expected date in `closed_on`.
+        "expected_on": item.expected_on if is_closed else item.expected_on or item.closed_on,
+        "closed_on": item.closed_on if is_closed else None,
     }
     changed_names = {name for name, value in values.items() if getattr(commission, name) != value}
     if not changed_names:

@@ -9,7 +9,7 @@ from dormer.core.formatting import format_cents
 from dormer.core.spreadsheets import SpreadsheetError
 from dormer.integrations.accounting.export_file import read_export_file
 from dormer.integrations.accounting.export_values import CellError, parse_date, parse_dollars
-from tests.commissions.queries import get_summary, list_external_ids
+from tests.commissions.queries import get_summary, list_commissions, list_external_ids
 
 HEADER = "ID,Agent email,Status,Gross,Agent net,Expected date"
 
@@ -117,3 +117,12 @@ def test_upload_without_a_net_column_names_the_columns(admin_client):
     response = upload_file(admin_client, b"ID,Email,Status,Gross\nC-1,a@n.example,pending,1")
 
     assert "Agent net" in response.json["fields"]["file"]
+
+
+def test_close_date_of_a_pending_row_is_its_expected_date(client, admin_client, agent):
+    content = f"ID,Email,Status,Gross,Net,Close date\nC-1,{agent.email},pending,1,1,1/29/2027"
+
+    upload_file(admin_client, content.encode())
+
+    [commission] = list_commissions(client)
+    assert (commission["expectedOn"], commission["closedOn"]) == ("2027-01-29", None)

@@ -193,3 +193,12 @@ def test_disconnecting_keeps_the_commissions_and_stops_syncing(client, admin_cli
     sync_items(build_item("C-2"))
 
     assert list_external_ids(client) == ["C-1"]
+
+
+def test_empty_feed_does_not_mark_pending_commissions_as_synced(client, sync_items, build_item):
+    sync_items(build_item())
+    synced_at = get_summary(client)["syncedAt"]
+
+    sync_items()
+
+    assert get_summary(client)["syncedAt"] == synced_at
