@@ -18,3 +18,9 @@ def format_phone_number(phone_e164: str) -> str:
     return phonenumbers.format_number(
         number, number_format.NATIONAL if number.country_code == 1 else number_format.INTERNATIONAL
     )
+
+
+def format_typed_phone(phone: str | None) -> str:
+    """A number that cannot be parsed prints as it was typed."""
+    phone_e164 = normalize_phone_number(phone or "")
+    return format_phone_number(phone_e164) if phone_e164 else phone or ""

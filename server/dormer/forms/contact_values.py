@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from dormer.brokerages.models import Brokerage, Office
-from dormer.core.phone_numbers import format_phone_number, normalize_phone_number
+from dormer.core.phone_numbers import format_typed_phone
 
 # Forms have blocks for two buyers and two sellers. The lists of all names, phones and emails hold the rest.
 NUMBERED_PARTY_COUNT = 2
@@ -18,23 +18,17 @@ class FormContact:
     address: str | None = None
 
 
-def format_form_phone(phone: str | None) -> str:
-    """A number that cannot be parsed prints as it was typed."""
-    phone_e164 = normalize_phone_number(phone or "")
-    return format_phone_number(phone_e164) if phone_e164 else phone or ""
-
-
 def build_contact_values(prefix: str, contact: FormContact) -> dict[str, str]:
     return {
         f"{prefix}_name": contact.name or "",
-        f"{prefix}_phone": format_form_phone(contact.phone),
+        f"{prefix}_phone": format_typed_phone(contact.phone),
         f"{prefix}_email": contact.email or "",
     }
 
 
 def build_party_values(prefix: str, parties: Sequence[FormContact]) -> dict[str, str]:
     values = {
-        f"{prefix}_phones": ", ".join(format_form_phone(party.phone) for party in parties if party.phone),
+        f"{prefix}_phones": ", ".join(format_typed_phone(party.phone) for party in parties if party.phone),
         f"{prefix}_emails": ", ".join(party.email for party in parties if party.email),
     }
     for number, party in enumerate(parties[:NUMBERED_PARTY_COUNT], 1):
@@ -50,5 +44,5 @@ def build_office_values(brokerage: Brokerage, office: Office) -> dict[str, str]:
         "supervising_broker_name": brokerage.supervising_broker_name or "",
         "supervising_broker_license": brokerage.supervising_broker_license_number or "",
         "office_address": office.postal_address or "",
-        "office_phone": format_form_phone(office.phone),
+        "office_phone": format_typed_phone(office.phone),
     }

@@ -7,6 +7,7 @@ from io import BytesIO
 
 import pikepdf
 
+from dormer.core.phone_numbers import format_typed_phone
 from dormer.files.pdf_rendering import render_pdf
 from dormer.files.pdfs import flatten_annotations, save_pdf
 from dormer.files.signer_positions import SignerPosition
@@ -98,7 +99,9 @@ def _render_cover(cover: Cover, contents: Sequence[tuple[str, int]]) -> bytes:
         mls_number=cover.mls_number,
         key_lines=[lines_by_field[field] for field in COVER_FIELDS],
         waived_labels=join_names([CONTINGENCY_LABELS[kind] for kind in list_waived_contingencies(terms)]),
-        contact=" · ".join(filter(None, [terms.buyer_agent.phone, terms.buyer_agent.email])),
+        contact=" · ".join(
+            filter(None, [format_typed_phone(terms.buyer_agent.phone), terms.buyer_agent.email])
+        ),
         changes=list_term_changes(cover.previous_terms, terms, cover.timezone)
         if cover.previous_terms
         else [],

@@ -184,6 +184,10 @@ def test_typed_markup_is_printed_as_text(client):
     )
 
 
+def test_cover_formats_the_agents_phone_number(client):
+    assert "(612) 555-0110" in read_text(generate_pages(client, buyerAgent={"phone": "+16125550110"}))
+
+
 def test_photo_attachment_becomes_a_page(client):
     draft = write_draft(client)
     page_count = generate_version(client, draft)["pageCount"]
