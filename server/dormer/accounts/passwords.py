@@ -1,5 +1,3 @@
-from zxcvbn import zxcvbn
-
 from dormer.auth.passwords import hash_password
 from dormer.core.errors import InvalidFieldsError
 from dormer.users.models import User
@@ -12,6 +10,9 @@ MAX_SCORED_LENGTH = 72
 
 
 def require_strong_password(user: User, password: str) -> None:
+    # Imported on use: its word lists would take 11 MB in every process.
+    from zxcvbn import zxcvbn
+
     if len(password) < MIN_PASSWORD_LENGTH:
         raise InvalidFieldsError({"password": f"Use at least {MIN_PASSWORD_LENGTH} characters."})
     known_words = ["dormer", user.email, *user.name.split(), *user.brokerage.name.split()]

@@ -7,7 +7,6 @@ from collections.abc import Iterator
 from itertools import islice
 
 import charset_normalizer
-import openpyxl
 
 from dormer.core.errors import InvalidFieldsError
 
@@ -50,6 +49,9 @@ def read_tables(content: bytes) -> Iterator[Table]:
 
 
 def _read_workbook(content: bytes) -> list[Table]:
+    # Imported on use: openpyxl would take 12 MB in every process.
+    import openpyxl
+
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             if sum(entry.file_size for entry in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:

@@ -26,7 +26,7 @@ from dormer.dnc.registry_formats import NumberBatch, RegistryFileError
 # Registrations do not expire, so a real list shrinks by far less between downloads.
 MAX_COUNT_DROP_RATIO = 0.1
 MAX_REPORTED_DROP_COUNT = 3
-PARTITION_READ_BYTES = 4 * 1024 * 1024
+PARTITION_READ_BYTES = 256 * 1024
 # The share of the progress bar that reading takes. Storing takes the rest.
 READ_PROGRESS_PERCENT = 90
 
@@ -111,6 +111,8 @@ def _store_partitions(
     for area_code, list_date in sorted(list_dates.items()):
         bitmap = _read_partition(partition_directory / str(area_code))
         new_count = replace_area_code(options.brokerage_id, area_code, bitmap, list_date).phone_number_count
+        # Frees its 10 MB before the next one is read.
+        del bitmap
         phone_number_count += new_count
         previous_count = previous_counts.get(area_code, 0)
         if new_count < previous_count * (1 - MAX_COUNT_DROP_RATIO):

@@ -21,7 +21,7 @@ from dormer.dnc.registry_formats import (
     parse_xml_chunks,
 )
 
-CHUNK_CHARACTER_COUNT = 1024 * 1024
+CHUNK_CHARACTER_COUNT = 256 * 1024
 MAX_LINE_LENGTH = 4096
 ZIP_SIGNATURE = b"PK"
 ZIP_ENCRYPTED_FLAG = 0x1

@@ -5,9 +5,6 @@ import tempfile
 from pathlib import Path
 from typing import Protocol
 
-import boto3
-from botocore.config import Config
-
 S3_TIMEOUT_SECONDS = 30
 
 
@@ -46,6 +43,10 @@ class S3Storage:
     """Takes its credentials and region from boto3's usual sources, such as `AWS_ACCESS_KEY_ID`."""
 
     def __init__(self, bucket: str, endpoint_url: str | None) -> None:
+        # Imported on use: boto3 takes 20 MB in every process, and disk storage never needs it.
+        import boto3
+        from botocore.config import Config
+
         self._bucket = bucket
         config = Config(connect_timeout=S3_TIMEOUT_SECONDS, read_timeout=S3_TIMEOUT_SECONDS)
         self._client = boto3.client("s3", endpoint_url=endpoint_url, config=config)
