@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureScreen, createBrokerage, getButton, getVisibleText, openApp } from '../support';
+import { answerAlert, captureScreen, createBrokerage, getButton, getVisibleText, openApp } from '../support';
 import { createWisconsinOffer, findFormPath } from '../support/forms';
 
 test('empty form library', async ({ page }) => {
@@ -51,6 +51,7 @@ test('form mapper', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await captureScreen(page, 'forms/mapper-question-narrow');
   await getButton(page, 'Close').click();
+  await answerAlert(page, 'Discard');
   await getButton(page, 'Preview').click();
   await getVisibleText(page, /^Sample:/).waitFor();
   await captureScreen(page, 'forms/preview-narrow');
