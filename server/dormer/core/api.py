@@ -22,7 +22,7 @@ class ViewDecorator(Protocol):
 
 
 class ApiBlueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # flask-smorest is untyped
-    """A view receives its body, form and query as positional arguments, in decorator order."""
+    """A view receives its body, files and query as positional arguments, in decorator order."""
 
     def get(self, rule: str) -> ViewDecorator:
         return self._route_method("GET", rule)
